@@ -1,0 +1,15 @@
+export type LifecycleState = "active" | "inactive" | "background";
+
+export interface AppLifecycle {
+  getState(): LifecycleState;
+  /** Returns a function that removes the listener. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+  /**
+   * Calls `listener` when Health Connect starts the app to show its privacy policy, including
+   * the request that launched the process. Returns a function that removes the listener.
+   */
+  subscribeToPrivacyPolicyRequests(listener: () => void): () => void;
+  hideSplashScreen(): void;
+  /** Restarts the JavaScript runtime. */
+  reloadApp(): Promise<void>;
+}

@@ -1,0 +1,32 @@
+export type SqlValue = string | number | null;
+
+/** A raw connection. It does not serialize calls; `db/database.ts` does. */
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  execute(script: string): Promise<void>;
+  /** Runs one statement and resolves with the number of changed rows. */
+  run(sql: string, parameters: SqlValue[]): Promise<number>;
+  getAll<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export type DatabaseFileState = "absent" | "empty" | "present";
+
+/** The database file exists but cannot be decrypted or parsed. */
+export class UnreadableDatabaseError extends Error {
+  override name = "UnreadableDatabaseError";
+}
+
+export interface DatabaseStorage {
+  getFileState(): Promise<DatabaseFileState>;
+  /**
+   * Opens or creates the database with `key`, 64 hexadecimal digits.
+   * Rejects with `UnreadableDatabaseError` for a wrong key or a damaged file.
+   */
+  open(key: string): Promise<SqlConnection>;
+  /** Removes the database and its journal files. The connection must be closed. */
+  deleteFiles(): Promise<void>;
+  hasDeletionMarker(): Promise<boolean>;
+  writeDeletionMarker(): Promise<void>;
+  removeDeletionMarker(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface FileTransfer {
+  /** Removes every exported or picked file from the cache. */
+  deleteTemporaryFiles(): Promise<void>;
+}
