@@ -1,0 +1,4 @@
+import type { DateTimePickerComponent } from "../dateTimePicker";
+
+/** Implemented by `DateTimePicker.ios.tsx` and `DateTimePicker.android.ts`. */
+export declare const DeviceDateTimePicker: DateTimePickerComponent;
