@@ -1,5 +1,11 @@
+import { countCharacters } from "./text";
+
 export const CUSTOM_FIELD_TYPES = ["text", "number", "bool"] as const;
 export type CustomFieldType = (typeof CUSTOM_FIELD_TYPES)[number];
+
+export const MAX_CUSTOM_TEXT_LENGTH = 200;
+/** A double holds every decimal number of up to 15 digits exactly. */
+export const MAX_CUSTOM_NUMBER_DIGITS = 15;
 
 export interface CustomField {
   id: string;
@@ -9,7 +15,56 @@ export interface CustomField {
 }
 
 /**
- * Stored values by field id. An unset field has no entry. A number is stored in decimal notation
- * with a period, and a bool as "true" or "false".
+ * Values by field id. An unset field has no entry. A stored number is in decimal notation with a
+ * period, and a stored bool is "true" or "false".
  */
 export type CustomValues = Record<string, string>;
+
+export type CustomValueError = "tooLong" | "notNumber" | "notBool";
+
+export type CustomValueResult =
+  | { status: "unset" }
+  | { status: "valid"; value: string }
+  | { status: "invalid"; error: CustomValueError };
+
+function parseDecimal(text: string, decimalSeparator: string): CustomValueResult {
+  const value = text.normalize("NFKC").replace("−", "-").replace(decimalSeparator, ".");
+  // In a decimal-comma locale "1.200" may mean 1200, so that spelling is refused, not guessed.
+  const isAmbiguous = decimalSeparator !== "." && /^-?[1-9]\d{0,2}\.\d{3}$/.test(text);
+  const digitCount = value.replace(/\D/g, "").length;
+  const isValid = /^-?(\d+\.?\d*|\.\d+)$/.test(value) && digitCount <= MAX_CUSTOM_NUMBER_DIGITS;
+  return isValid && !isAmbiguous
+    ? { status: "valid", value: value.replace(/^(-?)\./, "$10.").replace(/\.$/, "") }
+    : { status: "invalid", error: "notNumber" };
+}
+
+/** Converts typed text to its stored form. Blank text means unset. */
+export function parseCustomValue(
+  type: CustomFieldType,
+  typedText: string,
+  decimalSeparator: string,
+): CustomValueResult {
+  const text = typedText.trim();
+  if (text === "") return { status: "unset" };
+  switch (type) {
+    case "number":
+      return parseDecimal(text, decimalSeparator);
+    case "bool":
+      return text === "true" || text === "false"
+        ? { status: "valid", value: text }
+        : { status: "invalid", error: "notBool" };
+    case "text":
+      return countCharacters(text) <= MAX_CUSTOM_TEXT_LENGTH
+        ? { status: "valid", value: text }
+        : { status: "invalid", error: "tooLong" };
+  }
+}
+
+/** Converts a stored value to the text that the user reads and edits. */
+export function formatCustomValue(
+  type: CustomFieldType,
+  storedValue: string,
+  decimalSeparator: string,
+): string {
+  return type === "number" ? storedValue.replace(".", decimalSeparator) : storedValue;
+}

@@ -83,3 +83,11 @@ export function getDayPart(hour: number): DayPart {
   if (hour < 12) return "morning";
   return hour < 17 ? "afternoon" : "evening";
 }
+
+/** Formats a duration as `m:ss`, or as `h:mm:ss` from one hour. */
+export function formatStopwatch(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padNumber(totalSeconds % 60, 2);
+  return hours > 0 ? `${hours}:${padNumber(minutes, 2)}:${seconds}` : `${minutes}:${seconds}`;
+}

@@ -3,6 +3,9 @@ import { countCharacters, getNameKey, normalizeName } from "./text";
 export const LIST_KINDS = ["partner", "place", "clothing", "prop", "pose"] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 
+/** The kinds that the editor and the detail group under one card. */
+export const DETAIL_KINDS = ["pose", "clothing", "prop"] as const;
+
 export const MAX_NAME_LENGTH = 40;
 
 export const LIST_ITEM_COLORS = [

@@ -7,6 +7,9 @@ export type Protection = (typeof PROTECTION_METHODS)[number];
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export type Rating = (typeof RATINGS)[number];
 
+export const BODY_FIELDS = ["calories", "hrAvg", "hrMax"] as const;
+export type BodyField = (typeof BODY_FIELDS)[number];
+
 export const HEALTH_SOURCES = ["manual", "health"] as const;
 export type HealthSource = (typeof HEALTH_SOURCES)[number];
 
@@ -44,4 +47,9 @@ export interface DaySummary {
   recordCount: number;
   /** `null` when no record of the day is rated. */
   averageRating: number | null;
+}
+
+/** Returns the ids of the tags and the place of a record or a draft. */
+export function getAllItemIds(owner: Pick<DiaryRecord, "itemIds" | "locationId">): string[] {
+  return owner.locationId === null ? owner.itemIds : [...owner.itemIds, owner.locationId];
 }

@@ -26,7 +26,6 @@ export interface Settings {
   lockoutUntil: string | null;
   /** The uptime at which the current cooldown started. */
   lockoutStartUptimeMs: number | null;
-  timerStartedAt: string | null;
   lastExportedAt: string | null;
   exportReminderDismissedAt: string | null;
 }

@@ -30,3 +30,16 @@ export interface DatabaseStorage {
   writeDeletionMarker(): Promise<void>;
   removeDeletionMarker(): Promise<void>;
 }
+
+/**
+ * Reads the schema, which is the first point at which a wrong key or a damaged file fails. Maps
+ * SQLITE_NOTADB and SQLITE_CORRUPT to `UnreadableDatabaseError`; other errors may be transient.
+ */
+export async function assertReadable(connection: SqlConnection): Promise<void> {
+  try {
+    await connection.getAll("SELECT count(*) FROM sqlite_master", []);
+  } catch (error) {
+    if (!/not a database|malformed/.test(String(error))) throw error;
+    throw new UnreadableDatabaseError("The key is wrong or the file is damaged.", { cause: error });
+  }
+}
