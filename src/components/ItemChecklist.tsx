@@ -1,0 +1,68 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { formatItemName, type ListItem } from "../domain/listItem";
+import { foldForSearch, normalizeName } from "../domain/text";
+import { useI18n } from "../i18n";
+import { corners, sizes, spacing } from "../styles/tokens";
+import { ColorDot } from "./Avatar";
+import { ChoiceRow } from "./ListRow";
+
+interface ItemChecklistProps {
+  items: ListItem[];
+  /** Shows only the items whose name contains this text, ignoring case and accents. */
+  searchText: string;
+  role: "checkbox" | "radio";
+  selectedIds: readonly string[];
+  onToggle: (item: ListItem) => void;
+}
+
+/** A virtualized card of items, for a sheet with `hasVirtualizedList`. */
+export function ItemChecklist({
+  items,
+  searchText,
+  role,
+  selectedIds,
+  onToggle,
+}: ItemChecklistProps): ReactElement | null {
+  const { t } = useI18n();
+  const foldedSearch = foldForSearch(normalizeName(searchText));
+  const matchingItems = items.filter((item) => foldForSearch(item.name).includes(foldedSearch));
+  if (matchingItems.length === 0) return null;
+
+  return (
+    <View style={styles.card}>
+      <FlashList
+        data={matchingItems}
+        extraData={selectedIds}
+        keyExtractor={(item) => item.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        style={{ marginTop: -1 }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg }}
+        renderItem={({ item }) => (
+          <ChoiceRow
+            role={role}
+            label={formatItemName(item)}
+            value={item.archived ? t("common.archived") : undefined}
+            leading={<ColorDot color={item.color} />}
+            isChecked={selectedIds.includes(item.id)}
+            onPress={() => onToggle(item)}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    ...corners.card,
+    backgroundColor: theme.colors.surface,
+    flex: 1,
+    minHeight: sizes.listRow,
+    overflow: "hidden",
+  },
+}));

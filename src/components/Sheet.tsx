@@ -1,0 +1,66 @@
+import { ModalBottomSheet } from "@swmansion/react-native-bottom-sheet";
+import { type ReactElement, useEffect, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+import { useIsReducedMotion } from "../hooks/useIsReducedMotion";
+import { useI18n } from "../i18n";
+import { sizes } from "../styles/tokens";
+import { SheetContent, type SheetContentProps } from "./SheetContent";
+
+const SETTLE_DURATION_MS = 320;
+const SURFACE_SHAPE = {
+  borderCurve: "continuous",
+  borderTopLeftRadius: sizes.sheetRadius,
+  borderTopRightRadius: sizes.sheetRadius,
+} as const;
+
+interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
+}
+
+/**
+ * A modal bottom sheet. Its children mount anew at each opening and keep their last props while
+ * it closes. They render outside the navigator, so they use `router`, not navigation hooks.
+ */
+export function Sheet(props: SheetProps): ReactElement {
+  const { isOpen, onClose } = props;
+  const { theme } = useUnistyles();
+  const { t } = useI18n();
+  const isReducedMotion = useIsReducedMotion();
+  const [shown, setShown] = useState({ props, isOpen, openCount: 0 });
+  if (isOpen && shown.props !== props) {
+    setShown({ props, isOpen, openCount: shown.openCount + (shown.isOpen ? 0 : 1) });
+  } else if (!isOpen && shown.isOpen) {
+    setShown({ ...shown, isOpen });
+  }
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
+  return (
+    <ModalBottomSheet
+      lazy
+      index={isOpen ? 1 : 0}
+      maxWidth={sizes.maxContentWidth}
+      onCloseRequest={onClose}
+      onIndexChange={(index) => index === 0 && onClose()}
+      scrimAccessibilityLabel={t("common.close")}
+      scrimColor={theme.colors.scrim}
+      settleDuration={isReducedMotion ? 1 : SETTLE_DURATION_MS}
+      surface={<View style={styles.surface} />}
+      surfaceStyle={SURFACE_SHAPE}
+    >
+      <View aria-hidden={!isOpen} style={styles.content(isOpen)}>
+        <SheetContent key={shown.openCount} {...shown.props} />
+      </View>
+    </ModalBottomSheet>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  surface: { backgroundColor: theme.colors.background, inset: 0, position: "absolute" },
+  content: (isOpen: boolean) => ({ pointerEvents: isOpen ? "auto" : "none" }),
+}));

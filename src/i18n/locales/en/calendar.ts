@@ -1,0 +1,21 @@
+export const calendar = {
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  chooseMonth: "Choose month",
+  previousYear: "Previous year",
+  nextYear: "Next year",
+  averageRating: "average rating %{rating}",
+  emptyTitle: "No records yet",
+  emptyMessage: "Whatever you add stays on this phone.",
+  restoreBackup: "Restore a backup",
+  emptyDay: "Nothing recorded on this day.",
+  timer: {
+    start: "Start timer",
+    since: "since %{time}",
+    elapsed: "Timer running for %{duration}, since %{time}",
+    finish: "Finish",
+    discard: "Discard timer",
+    discardTitle: "Discard the timer?",
+    discardMessage: "It stops, and no record is saved.",
+  },
+};

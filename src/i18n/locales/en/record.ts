@@ -1,0 +1,17 @@
+export const record = {
+  duration: "Duration",
+  place: "Place",
+  protection: "Protection",
+  calories: "Calories",
+  hrAvg: "Avg heart rate",
+  hrMax: "Max heart rate",
+  kilocalories: "%{value} kcal",
+  beatsPerMinute: "%{value} bpm",
+  importedFromHealth: "Imported from Health",
+  recordedInZone: "Recorded as %{time} (%{zone})",
+  delete: "Delete record",
+  deleteTitle: "Delete this record?",
+  deleteMessage: "It will be gone from this phone. This can’t be undone.",
+  missingTitle: "This record isn’t here",
+  missingMessage: "It may have been deleted.",
+};
