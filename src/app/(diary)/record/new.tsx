@@ -1,0 +1,1 @@
+export { RecordEditorScreen as default } from "../../../features/records";

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from "react";
+
+import { Chip } from "../../components/Chip";
+import { IconButton } from "../../components/IconButton";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { TitleHeader } from "../../components/ScreenHeader";
+import { getMonthOfDay, getMonthStart, type MonthKey } from "../../domain/dates";
+import { useFirstRecordStart } from "../../hooks/useFirstRecordStart";
+import { useSelectDay, useSelectedDay } from "../../hooks/useSelectedDay";
+import { useToday } from "../../hooks/useToday";
+import { useI18n } from "../../i18n";
+import { StartTimerButton, TimerBar } from "../timer";
+import { DayRecords } from "./DayRecords";
+import { EmptyDiary } from "./EmptyDiary";
+import { MonthCard } from "./MonthCard";
+import { MonthSheet } from "./MonthSheet";
+
+export function CalendarScreen(): ReactElement {
+  const { t, formatDate } = useI18n();
+  const today = useToday();
+  const selectedDay = useSelectedDay() ?? today;
+  const selectDay = useSelectDay();
+  const firstRecordQuery = useFirstRecordStart();
+  const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
+  const month = getMonthOfDay(selectedDay);
+  const currentMonth = getMonthOfDay(today);
+
+  function showMonth(targetMonth: MonthKey): void {
+    selectDay(targetMonth < currentMonth ? `${targetMonth}-01` : today);
+  }
+
+  const header = (
+    <TitleHeader title={formatDate(getMonthStart(month), "month")} detail={month.slice(0, 4)}>
+      {month === currentMonth ? (
+        <StartTimerButton />
+      ) : (
+        <Chip label={t("common.today")} onPress={() => selectDay(today)} />
+      )}
+      <IconButton
+        icon="calendar-days"
+        label={t("calendar.chooseMonth")}
+        onPress={() => setIsMonthSheetOpen(true)}
+      />
+    </TitleHeader>
+  );
+
+  return (
+    <Screen header={header} hasTabBar>
+      <TimerBar />
+      <MonthCard
+        today={today}
+        selectedDay={selectedDay}
+        onSelectDay={selectDay}
+        onShowMonth={showMonth}
+      />
+      <QueryView query={firstRecordQuery} skeletonHeights={[72]}>
+        {(firstRecordStart) =>
+          firstRecordStart === null ? (
+            <EmptyDiary day={selectedDay} />
+          ) : (
+            <DayRecords day={selectedDay} />
+          )
+        }
+      </QueryView>
+      <MonthSheet
+        isOpen={isMonthSheetOpen}
+        selectedMonth={month}
+        currentMonth={currentMonth}
+        onSelect={showMonth}
+        onClose={() => setIsMonthSheetOpen(false)}
+      />
+    </Screen>
+  );
+}

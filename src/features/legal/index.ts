@@ -1,0 +1,2 @@
+export { DisclaimerScreen, PrivacyScreen, TermsScreen } from "./LegalScreens";
+export { LegalSheet } from "./LegalSheet";

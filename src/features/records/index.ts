@@ -1,0 +1,3 @@
+export { RecordDetailScreen } from "./detail/RecordDetailScreen";
+export { RecordEditorScreen } from "./editor/RecordEditorScreen";
+export { useDraftRecovery } from "./editor/useDraftRecovery";

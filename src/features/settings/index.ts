@@ -1,0 +1,3 @@
+export { LanguageScreen } from "./LanguageScreen";
+export { SettingsScreen } from "./SettingsScreen";
+export { ThemeScreen } from "./ThemeScreen";

@@ -1,0 +1,2 @@
+export { CrashScreen } from "./CrashScreen";
+export { StartupGate } from "./StartupGate";

@@ -1,0 +1,2 @@
+export { StartTimerButton } from "./StartTimerButton";
+export { TimerBar } from "./TimerBar";
