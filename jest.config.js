@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
 
 const sharedConfig = {
   roots: ["<rootDir>/test"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/configureTests.ts"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     ...expoPreset.transformIgnorePatterns.slice(1),
@@ -27,7 +28,10 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}"],
     setupFiles: ["<rootDir>/test/support/mockNativeLibraries.ts"],
-    setupFilesAfterEnv: ["<rootDir>/test/support/configureScreenTests.ts"],
+    setupFilesAfterEnv: [
+      ...sharedConfig.setupFilesAfterEnv,
+      "<rootDir>/test/support/configureScreenTests.ts",
+    ],
   };
 }
 

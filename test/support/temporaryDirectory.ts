@@ -1,0 +1,16 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+const directories: string[] = [];
+
+afterAll(() => {
+  for (const directory of directories) rmSync(directory, { recursive: true, force: true });
+});
+
+/** Creates a directory that is removed after the test file. */
+export function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(join(tmpdir(), "linen-test-"));
+  directories.push(directory);
+  return directory;
+}
