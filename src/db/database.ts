@@ -68,5 +68,5 @@ export function createDatabase(connection: SqlConnection): Database {
 
 /** Matches SQLITE_FULL and the messages that the iOS and Android file APIs give for a full disk. */
 export function isDiskFullError(error: unknown): boolean {
-  return error instanceof Error && /disk is full|no space left|enough space/i.test(error.message);
+  return /disk is full|no space left|enough space/i.test(String(error));
 }

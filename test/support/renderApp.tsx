@@ -6,6 +6,7 @@ import { AppProviders } from "../../src/AppProviders";
 import { createDatabase, type Database } from "../../src/db/database";
 import { openDatabase } from "../../src/db/openDatabase";
 import { cacheEntitlement } from "../../src/db/repositories/entitlement";
+import { getLatestRecords } from "../../src/db/repositories/records";
 import { saveSettings } from "../../src/db/repositories/settings";
 import type { Diary } from "../../src/domain/diary";
 import type { Settings } from "../../src/domain/settings";
@@ -61,6 +62,11 @@ export async function restartApp(services: TestServices, url = "/"): Promise<voi
 /** Returns a handle on the running app's connection, for asserting what is stored. */
 export function getAppDatabase(services: TestServices): Database {
   return createDatabase(services.databaseStorage.getConnection());
+}
+
+/** Returns the running app's stored records, newest first. */
+export function getStoredRecords(services: TestServices) {
+  return getLatestRecords(getAppDatabase(services), Number.MAX_SAFE_INTEGER);
 }
 
 /** Presses the control with `name` and `role`, and waits for its effects. */
