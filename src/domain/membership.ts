@@ -36,3 +36,16 @@ export function hasMembershipAccess(entitlement: Entitlement | null, now: Date):
   const isCheckRecent = now.getTime() - Date.parse(entitlement.checkedAt) <= CACHE_VALIDITY_MS;
   return isCheckRecent || now.getTime() < Date.parse(entitlement.expiresAt);
 }
+
+/**
+ * Returns the entitlement to cache for a store answer. The stores list no ended subscription, so
+ * an answer without a product keeps the previous `productId`, which identifies a lapsed member.
+ */
+export function mergeEntitlement(previous: Entitlement | null, answer: Entitlement): Entitlement {
+  return { ...answer, productId: answer.productId ?? previous?.productId ?? null };
+}
+
+/** Returns the current or most recent plan, or `null` for someone who was never a member. */
+export function getEntitlementPlan(entitlement: Entitlement | null): MembershipPlan | null {
+  return MEMBERSHIP_PLANS.find((plan) => PRODUCT_IDS[plan] === entitlement?.productId) ?? null;
+}

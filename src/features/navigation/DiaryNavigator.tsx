@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useEntitlementCheck } from "../membership";
 import { useDraftRecovery } from "../records";
 import { useStackOptions } from "./useStackOptions";
 
@@ -9,6 +10,7 @@ const MODAL_ROUTE_NAMES = ["record/new", "record/[id]/edit", "membership"];
 export function DiaryNavigator(): ReactElement {
   const stackOptions = useStackOptions();
   useDraftRecovery();
+  useEntitlementCheck();
   return (
     <Stack
       screenOptions={({ route }) => ({
