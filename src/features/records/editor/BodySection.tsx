@@ -10,6 +10,7 @@ import { BODY_FIELDS } from "../../../domain/record";
 import { useI18n } from "../../../i18n";
 import { getNumberError } from "../../../i18n/numberError";
 import { fonts, spacing, typography } from "../../../styles/tokens";
+import { HealthImport } from "../../health";
 import type { SectionProps } from "./useRecordForm";
 
 export function BodySection({ draft, errors, updateDraft }: SectionProps): ReactElement {
@@ -41,6 +42,7 @@ export function BodySection({ draft, errors, updateDraft }: SectionProps): React
       {BODY_FIELDS.map((field) => (
         <FieldError key={field} message={getNumberError(t, field, errors)} />
       ))}
+      <HealthImport draft={draft} updateDraft={updateDraft} />
     </Section>
   );
 }

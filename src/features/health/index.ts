@@ -1,0 +1,3 @@
+export { HealthImport } from "./HealthImport";
+export { HealthRow } from "./HealthRow";
+export { HealthScreen } from "./HealthScreen";
