@@ -14,6 +14,13 @@ export interface CustomField {
   sortOrder: number;
 }
 
+export type CustomFieldDefinition = Omit<CustomField, "sortOrder">;
+
+export interface CountedCustomField extends CustomField {
+  /** The number of records that have a value in this field. */
+  recordCount: number;
+}
+
 /**
  * Values by field id. An unset field has no entry. A stored number is in decimal notation with a
  * period, and a stored bool is "true" or "false".
@@ -67,4 +74,10 @@ export function formatCustomValue(
   decimalSeparator: string,
 ): string {
   return type === "number" ? storedValue.replace(".", decimalSeparator) : storedValue;
+}
+
+/** Adds or removes the leading minus of a typed number. */
+export function toggleSign(typedText: string): string {
+  const text = typedText.trim();
+  return /^[-−]/.test(text) ? text.slice(1) : `-${text}`;
 }
