@@ -9,11 +9,14 @@ import { useI18n } from "../i18n";
 import { corners, sizes, spacing } from "../styles/tokens";
 import { ColorDot } from "./Avatar";
 import { ChoiceRow } from "./ListRow";
+import { Text } from "./Text";
 
 interface ItemChecklistProps {
   items: ListItem[];
   /** Shows only the items whose name contains this text, ignoring case and accents. */
   searchText: string;
+  /** Shown when no item is left to list. */
+  emptyMessage?: string;
   role: "checkbox" | "radio";
   selectedIds: readonly string[];
   onToggle: (item: ListItem) => void;
@@ -23,6 +26,7 @@ interface ItemChecklistProps {
 export function ItemChecklist({
   items,
   searchText,
+  emptyMessage,
   role,
   selectedIds,
   onToggle,
@@ -30,7 +34,13 @@ export function ItemChecklist({
   const { t } = useI18n();
   const foldedSearch = foldForSearch(normalizeName(searchText));
   const matchingItems = items.filter((item) => foldForSearch(item.name).includes(foldedSearch));
-  if (matchingItems.length === 0) return null;
+  if (matchingItems.length === 0) {
+    return emptyMessage === undefined ? null : (
+      <Text variant="label" color="textMuted" align="center" style={styles.emptyMessage}>
+        {emptyMessage}
+      </Text>
+    );
+  }
 
   return (
     <View style={styles.card}>
@@ -65,4 +75,5 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: sizes.listRow,
     overflow: "hidden",
   },
+  emptyMessage: { paddingVertical: spacing.xxl },
 }));

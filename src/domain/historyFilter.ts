@@ -12,6 +12,17 @@ export interface HistoryFilter {
   period?: { firstDay: DayKey; lastDay: DayKey };
 }
 
+/** A filter with a search. The search is the user's own text, so it is never a route parameter. */
+export interface HistoryCriteria extends HistoryFilter {
+  /** The output of `toSearchTerm`, matched against notes and item names. */
+  searchTerm?: string;
+}
+
+export function isFilterActive(filter: HistoryFilter): boolean {
+  const { itemIds, protection, rating, hasNoPartner, period } = filter;
+  return [itemIds?.length, protection, rating, hasNoPartner, period].some(Boolean);
+}
+
 export type HistoryParameters = Partial<
   Record<"items" | "protection" | "rating" | "noPartner" | "from" | "to", string>
 >;
@@ -30,7 +41,7 @@ export function toHistoryParameters(filter: HistoryFilter): HistoryParameters {
 export function parseHistoryParameters(parameters: HistoryParameters): HistoryFilter {
   const { items, from = "", to = "" } = parameters;
   return {
-    itemIds: items ? String(items).split(",") : undefined,
+    itemIds: items ? [...new Set(String(items).split(","))] : undefined,
     protection: PROTECTION_METHODS.find((method) => method === parameters.protection),
     rating: RATINGS.find((rating) => String(rating) === parameters.rating),
     hasNoPartner: parameters.noPartner === "true",

@@ -1,1 +1,23 @@
-export const history = {};
+export const history = {
+  searchPlaceholder: "Search notes and lists",
+  filter: { partner: "Partner", place: "Place", rating: "Rating" },
+  noPartner: "No partner",
+  deletedItem: "Deleted item",
+  protection: "Protection: %{method}",
+  rating: "Rating %{rating}",
+  period: "%{firstDay} – %{lastDay}",
+  removeFilter: "Remove filter: %{name}",
+  clearFilters: "Clear filters",
+  clear: "Clear",
+  noItems: {
+    partner: "Partners you add to your records will appear here.",
+    place: "Places you add to your records will appear here.",
+  },
+  findName: "Find a name",
+  noItemMatches: "No name matches your search.",
+  emptyTitle: "No records yet",
+  emptyMessage: "Everything you record will be here, newest first.",
+  noMatchesTitle: "No matches",
+  noMatchesMessage: "Try other words or fewer filters.",
+  showAll: "Show all records",
+};

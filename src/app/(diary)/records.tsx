@@ -1,0 +1,1 @@
+export { FilteredRecordsScreen as default } from "../../features/history";

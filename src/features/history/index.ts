@@ -1,0 +1,2 @@
+export { FilteredRecordsScreen } from "./FilteredRecordsScreen";
+export { HistoryScreen } from "./HistoryScreen";
