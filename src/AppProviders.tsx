@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { SurfaceProviders } from "./components/SurfaceProviders";
+import { LockGate } from "./features/lock";
 import { StartupGate } from "./features/startup";
 import { ServicesContext } from "./hooks/useServices";
 import type { Services } from "./services";
@@ -17,7 +17,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     <ServicesContext value={services}>
       <KeyboardProvider>
         <StartupGate>
-          <SurfaceProviders>{children}</SurfaceProviders>
+          <LockGate>{children}</LockGate>
         </StartupGate>
       </KeyboardProvider>
     </ServicesContext>

@@ -6,10 +6,14 @@ import { useStackOptions } from "./useStackOptions";
 
 export function RootNavigator(): ReactElement {
   const isAgeConfirmed = useSetting("ageConfirmed");
+  const isLockOffered = useSetting("lockOffer") === "onboarding";
   return (
     <Stack screenOptions={useStackOptions()}>
-      <Stack.Protected guard={isAgeConfirmed}>
+      <Stack.Protected guard={isAgeConfirmed && !isLockOffered}>
         <Stack.Screen name="(diary)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isAgeConfirmed && isLockOffered}>
+        <Stack.Screen name="lock-setup" />
       </Stack.Protected>
       <Stack.Protected guard={!isAgeConfirmed}>
         <Stack.Screen name="welcome" />

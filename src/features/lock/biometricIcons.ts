@@ -1,0 +1,7 @@
+import type { IconName } from "../../components/Icon";
+import type { BiometricKind } from "../../services/biometrics";
+
+export const BIOMETRIC_ICONS: Record<BiometricKind, IconName> = {
+  face: "face-smile",
+  fingerprint: "finger-print",
+};
