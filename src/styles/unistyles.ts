@@ -6,5 +6,6 @@ declare module "react-native-unistyles" {
   export interface UnistylesThemes extends Record<ThemeKey, Theme> {}
 }
 
-// CSS variables would replace theme values with `var()` references, which `withOpacity` cannot take.
-StyleSheet.configure({ themes, settings: { initialTheme: "rose-light", CSSVars: false } });
+// In the browser a stylesheet sees theme values as CSS variables, so it cannot compute with them.
+// Derive such values from `useUnistyles` and pass them to a dynamic style.
+StyleSheet.configure({ themes, settings: { initialTheme: "rose-light" } });

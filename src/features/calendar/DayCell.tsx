@@ -1,7 +1,7 @@
 import { createContext, type ReactElement } from "react";
 import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
@@ -9,7 +9,7 @@ import { type DayKey, getDayStart } from "../../domain/dates";
 import type { DaySummary } from "../../domain/record";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { type I18n, useI18n } from "../../i18n";
-import { getRatingColor } from "../../styles/themes";
+import { getRatingColor, type Theme } from "../../styles/themes";
 import { corners, withOpacity } from "../../styles/tokens";
 
 const MAX_DOT_COUNT = 3;
@@ -35,6 +35,10 @@ function getDayLabel(i18n: I18n, day: DayKey, summary: DaySummary | undefined): 
   return parts.join(", ");
 }
 
+function getTintColor(theme: Theme, averageRating: number | null): string {
+  return withOpacity(getRatingColor(theme, averageRating), averageRating === null ? 0.08 : 0.16);
+}
+
 function DayDots({ recordCount, averageRating }: DaySummary): ReactElement {
   const hasCount = recordCount > MAX_DOT_COUNT;
   return (
@@ -53,6 +57,7 @@ function DayDots({ recordCount, averageRating }: DaySummary): ReactElement {
 
 export function DayCell({ date }: { date?: DateData }): ReactElement | null {
   const i18n = useI18n();
+  const { theme } = useUnistyles();
   const state = useRequiredContext(DayCellContext, "DayCellContext");
   if (!date) return null;
 
@@ -72,7 +77,7 @@ export function DayCell({ date }: { date?: DateData }): ReactElement | null {
       onPress={() => state.onSelectDay(day)}
       style={[
         styles.cell,
-        summary && styles.tint(summary.averageRating),
+        summary && { backgroundColor: getTintColor(theme, summary.averageRating) },
         isSelected && styles.selected,
       ]}
     >
@@ -101,9 +106,6 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: 48,
     paddingTop: 2,
   },
-  tint: (rating: number | null) => ({
-    backgroundColor: withOpacity(getRatingColor(theme, rating), rating === null ? 0.08 : 0.16),
-  }),
   selected: { borderColor: theme.colors.primary },
   today: { textDecorationLine: "underline" },
   dots: { alignItems: "center", flexDirection: "row", gap: 2, height: 12 },
