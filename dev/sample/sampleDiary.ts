@@ -117,6 +117,18 @@ function createRecord(
   };
 }
 
+/** Gives `record` the first item of every list, a rating and notes, so today shows a full record. */
+function fillEveryField(record: DiaryRecord, items: ListItem[]): DiaryRecord {
+  const firstItems = items.filter((item) => item.sortOrder === 0);
+  return {
+    ...record,
+    itemIds: firstItems.flatMap(({ id, kind }) => (kind === "place" ? [] : id)).sort(),
+    locationId: firstItems.find(({ kind }) => kind === "place")?.id ?? null,
+    rating: 5,
+    notes: SAMPLE_NOTES[0] ?? "",
+  };
+}
+
 /** Generates a diary, oldest record first. The last record is on the day of `now`. */
 export function createSampleDiary({
   recordCount,
@@ -130,7 +142,14 @@ export function createSampleDiary({
   const records = Array.from({ length: recordCount }, (_, index) => {
     const daysAgo =
       index === 0 ? 0 : Math.floor(((index - 1 + getRandom() * 2) * dayCount) / (recordCount + 1));
-    return createRecord(getRandom, items, createStart(getRandom, now, daysAgo), timeZone);
+    const usableItems = daysAgo > dayCount / 2 ? items : items.filter((item) => !item.archived);
+    const record = createRecord(
+      getRandom,
+      usableItems,
+      createStart(getRandom, now, daysAgo),
+      timeZone,
+    );
+    return index === 0 ? fillEveryField(record, items) : record;
   });
   records.sort((first, second) => (first.startAt < second.startAt ? -1 : 1));
   return { items, fields: SAMPLE_FIELDS, records };
