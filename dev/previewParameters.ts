@@ -2,8 +2,18 @@
 export const PARAMETER_VALUES = {
   data: ["stored", "empty", "sample", "large"],
   membership: ["none", "active", "lapsed"],
-  billing: ["ok", "cancelled", "unreachable", "slow", "pending"],
-  health: ["samples", "empty", "denied", "unavailable"],
+  billing: ["ok", "cancelled", "unreachable", "slow", "pending", "failed", "offline"],
+  health: [
+    "samples",
+    "empty",
+    "denied",
+    "unavailable",
+    "undisclosed",
+    "partial",
+    "outOfRange",
+    "slow",
+    "failed",
+  ],
   biometrics: ["unavailable", "success", "failure", "changed"],
 } as const;
 

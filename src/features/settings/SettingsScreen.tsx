@@ -13,6 +13,8 @@ import { useServices } from "../../hooks/useServices";
 import { useSetting } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n";
 import { LANGUAGE_NAMES } from "../../i18n/language";
+import { HealthRow } from "../health";
+import { MembershipBanner } from "../membership";
 import { FeedbackRow } from "./FeedbackRow";
 
 export function SettingsScreen(): ReactElement {
@@ -22,6 +24,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen header={<TitleHeader title={t("common.tabs.settings")} />} hasTabBar>
+      <MembershipBanner />
       <Section title={t("settings.sections.diary")}>
         <ListGroup>
           <ListRow
@@ -34,6 +37,7 @@ export function SettingsScreen(): ReactElement {
             label={t("settings.customFields")}
             onPress={() => router.navigate("/custom-fields")}
           />
+          <HealthRow />
         </ListGroup>
       </Section>
       <Section title={t("settings.sections.appearance")}>

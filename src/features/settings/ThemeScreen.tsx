@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -18,11 +17,13 @@ import { useMembershipAccess } from "../../hooks/useMembershipAccess";
 import { useSetting, useSettingsMutation } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n";
 import { spacing } from "../../styles/tokens";
+import { useMembershipGate } from "../membership";
 import { ThemeOption } from "./ThemeOption";
 
 export function ThemeScreen(): ReactElement {
   const { t } = useI18n();
   const isMember = useMembershipAccess();
+  const runAsMember = useMembershipGate();
   const storedTheme = useSetting("theme");
   const selectedScheme = useSetting("colorScheme");
   const mutation = useSettingsMutation();
@@ -48,15 +49,14 @@ export function ThemeScreen(): ReactElement {
       <View role="radiogroup" aria-label={t("settings.theme.title")} style={styles.grid}>
         {THEME_NAMES.map((theme) => {
           const isLocked = isPremiumTheme(theme) && !isMember;
+          const selectTheme = (): void => mutation.mutate({ theme });
           return (
             <ThemeOption
               key={theme}
               name={theme}
               isSelected={theme === effectiveTheme}
               isLocked={isLocked}
-              onPress={() =>
-                isLocked ? router.navigate("/membership") : mutation.mutate({ theme })
-              }
+              onPress={() => (isLocked ? runAsMember(selectTheme) : selectTheme())}
             />
           );
         })}
