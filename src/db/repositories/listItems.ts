@@ -78,12 +78,14 @@ export function addListItem(database: Database, item: NewListItem): Promise<void
 
 export async function updateListItem(
   database: Database,
-  { id, name, color, emoji }: Omit<ItemLabel, "kind">,
+  { id, name, color, emoji, archived }: Omit<ListItem, "kind" | "sortOrder">,
 ): Promise<void> {
   await database.runTransaction((transaction) =>
     transaction.run(
-      "UPDATE list_item SET name = ?, name_key = ?, name_folded = ?, color = ?, emoji = ? WHERE id = ?",
-      [name, getNameKey(name), foldForSearch(name), color, emoji, id],
+      `UPDATE list_item
+       SET name = ?, name_key = ?, name_folded = ?, color = ?, emoji = ?, archived = ?
+       WHERE id = ?`,
+      [name, getNameKey(name), foldForSearch(name), color, emoji, Number(archived), id],
     ),
   );
 }

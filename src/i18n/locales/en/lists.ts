@@ -1,1 +1,48 @@
-export const lists = {};
+export const lists = {
+  editItem: {
+    partner: "Edit partner",
+    place: "Edit place",
+    clothing: "Edit clothing",
+    prop: "Edit prop",
+    pose: "Edit pose",
+  },
+  emptyTitle: {
+    partner: "No partners yet",
+    place: "No places yet",
+    clothing: "No clothing yet",
+    prop: "No props yet",
+    pose: "No poses yet",
+  },
+  emptyMessage: "What you add here is one tap away when you write a record.",
+  addFirst: "Add the first one",
+  color: "Color",
+  colorNames: {
+    rose: "Rose",
+    orange: "Orange",
+    gold: "Gold",
+    green: "Green",
+    teal: "Teal",
+    blue: "Blue",
+    violet: "Violet",
+    pink: "Pink",
+  },
+  emoji: "Emoji",
+  otherEmoji: "Other emoji",
+  emojiField: "Any emoji from your keyboard",
+  invalidEmoji: "Enter one emoji, or leave this empty.",
+  renameHint: {
+    one: "A new name also shows on the %{count} record that uses it.",
+    other: "A new name also shows on all %{count} records that use it.",
+  },
+  archive: "Archive",
+  unarchiveNamed: "Unarchive %{name}",
+  rename: "Rename",
+  deleteTitle: "Delete “%{name}”?",
+  deleteMessage: "No record uses it. This can’t be undone.",
+  inUseTitle: { one: "“%{name}” is on %{count} record", other: "“%{name}” is on %{count} records" },
+  inUseMessage:
+    "It can’t be deleted while records use it. Archive it to keep it on old records and hide it when you write new ones.",
+  inUseArchivedMessage:
+    "It can’t be deleted while records use it. It’s archived, so it isn’t offered for new records.",
+  renameInstead: "Want the name gone? Renaming changes it on every record.",
+};

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { Sheet } from "../../components/Sheet";
+import { useI18n } from "../../i18n";
+import { DeleteItemDialog } from "./DeleteItemDialog";
+import { ItemForm } from "./ItemForm";
+import type { ItemEditor } from "./useItemEditor";
+
+/** The item form and its two confirmations, of which at most one is open. */
+export function ItemSheets({ editor }: { editor: ItemEditor }): ReactElement {
+  const { t } = useI18n();
+  const { phase, kind, storedItem, setPhase } = editor;
+
+  return (
+    <>
+      <Sheet
+        isOpen={phase === "editing"}
+        title={t(storedItem ? `lists.editItem.${kind}` : `common.addItem.${kind}`)}
+        onClose={editor.requestClose}
+      >
+        <ItemForm editor={editor} />
+      </Sheet>
+      <ConfirmDialog
+        isOpen={phase === "confirmingDiscard"}
+        title={t("editor.discardTitle")}
+        message={t("editor.discardMessage")}
+        confirmLabel={t("common.discard")}
+        cancelLabel={t("editor.keepEditing")}
+        onConfirm={() => setPhase("closed")}
+        onCancel={() => setPhase("editing")}
+      />
+      {storedItem && (
+        <DeleteItemDialog
+          isOpen={phase === "confirmingDelete"}
+          item={storedItem}
+          onDelete={editor.deleteStoredItem}
+          onArchive={() => editor.saveDraft(true)}
+          onReturnToForm={() => setPhase("editing")}
+        />
+      )}
+    </>
+  );
+}
