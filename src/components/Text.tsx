@@ -26,6 +26,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...(props.role === "heading" && { "aria-level": variant === "overline" ? 2 : 1 })}
       {...props}
       style={[styles.text(variant, color, align), style]}
     />
