@@ -10,24 +10,26 @@ const PROTECTION_COUNTS = PROTECTION_METHODS.map(
   (method) => `'${method}', count(*) FILTER (WHERE protection = '${method}')`,
 ).join(", ");
 
-type SummaryRow = Omit<Summary, "protectionCounts"> & { protectionCounts: string };
+type SummaryRow = Omit<Summary, "averageDurationMin" | "protectionCounts"> & {
+  protectionCounts: string;
+};
 
 async function getSummary(reader: SqlReader, { from, to }: TimeRange): Promise<Summary> {
-  // An aggregate query without GROUP BY always returns one row.
+  // Each partner's tags are ordered by start_at, so DISTINCT is faster with it than on the id alone.
   const row = (await reader.getFirst(
     `SELECT count(*) AS recordCount, total(duration_min) AS totalDurationMin,
-       avg(duration_min) AS averageDurationMin, avg(rating) AS averageRating,
-       json_object(${PROTECTION_COUNTS}) AS protectionCounts,
-       count(*) - (
-         SELECT count(DISTINCT record_id) FROM list_item
-         CROSS JOIN record_tag AS tag ON item_id = list_item.id
-         WHERE kind = 'partner' AND tag.start_at >= ? AND tag.start_at < ?
-       ) AS noPartnerCount
-     FROM record WHERE start_at >= ? AND start_at < ?`,
-    [from, to, from, to],
+       avg(rating) AS averageRating, json_object(${PROTECTION_COUNTS}) AS protectionCounts,
+       count(*) - (SELECT count(*) FROM (
+         SELECT DISTINCT start_at, record_id
+         FROM list_item CROSS JOIN record_tag ON item_id = list_item.id
+         WHERE kind = 'partner' AND start_at >= ?1 AND start_at < ?2
+       )) AS noPartnerCount
+     FROM record WHERE start_at >= ?1 AND start_at < ?2`,
+    [from, to],
   )) as SummaryRow;
   return {
     ...row,
+    averageDurationMin: row.recordCount === 0 ? null : row.totalDurationMin / row.recordCount,
     protectionCounts: JSON.parse(row.protectionCounts) as Summary["protectionCounts"],
   };
 }
@@ -52,19 +54,31 @@ async function getBuckets(reader: SqlReader, period: Period): Promise<Bucket[]> 
   }));
 }
 
-function getItemUsage(reader: SqlReader, { from, to }: TimeRange): Promise<ItemUsage[]> {
-  return reader.getAll<ItemUsage>(
-    `SELECT id, kind, name, emoji, recordCount, averageRating FROM (
-       SELECT item.*, count(*) AS recordCount, avg(rating) AS averageRating
-       FROM list_item AS item CROSS JOIN record_tag ON item_id = item.id
-       WHERE start_at >= ? AND start_at < ? GROUP BY item.id
-       UNION ALL
-       SELECT item.*, count(*), avg(rating)
-       FROM list_item AS item CROSS JOIN record ON location_id = item.id
-       WHERE start_at >= ? AND start_at < ? GROUP BY item.id
-     ) ORDER BY recordCount DESC, sort_order, id`,
-    [from, to, from, to],
+type ItemUsageRow = Omit<ItemUsage, "recordCount" | "averageRating"> & { usage: string };
+
+async function getItemUsage(reader: SqlReader, { from, to }: TimeRange): Promise<ItemUsage[]> {
+  // One subquery per item reads an index range, which is faster than GROUP BY over a join.
+  const rows = await reader.getAll<ItemUsageRow>(
+    `SELECT id, kind, name, emoji,
+       CASE kind
+         WHEN 'place' THEN (
+           SELECT json_array(count(*), count(rating), total(rating)) FROM record
+           WHERE location_id = item.id AND start_at >= ?1 AND start_at < ?2)
+         ELSE (
+           SELECT json_array(count(*), count(rating), total(rating)) FROM record_tag
+           WHERE item_id = item.id AND start_at >= ?1 AND start_at < ?2)
+       END AS usage
+     FROM list_item AS item ORDER BY sort_order, id`,
+    [from, to],
   );
+  return rows
+    .map(({ id, kind, name, emoji, usage }) => {
+      const [recordCount, ratedCount, ratingSum] = JSON.parse(usage) as [number, number, number];
+      const averageRating = ratedCount === 0 ? null : ratingSum / ratedCount;
+      return { id, kind, name, emoji, recordCount, averageRating };
+    })
+    .filter(({ recordCount }) => recordCount > 0)
+    .sort((first, second) => second.recordCount - first.recordCount);
 }
 
 /** SQLite knows no time zones, so each range of constant UTC offset is shifted by that offset. */
