@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { useIsConcealed } from "../hooks/useIsConcealed";
 import { fonts, typography } from "../styles/tokens";
 
 export interface PrivateTextInputProps extends TextInputProps {
@@ -12,6 +13,7 @@ export interface PrivateTextInputProps extends TextInputProps {
 /** A bare input with correction, spell checking and autofill off, so keyboards learn less. */
 export function PrivateTextInput({ style, ...props }: PrivateTextInputProps): ReactElement {
   const { theme } = useUnistyles();
+  const isConcealed = useIsConcealed();
   return (
     <TextInput
       autoComplete="off"
@@ -23,6 +25,7 @@ export function PrivateTextInput({ style, ...props }: PrivateTextInputProps): Re
       placeholderTextColor={theme.colors.textMuted}
       selectionColor={theme.colors.accent}
       {...props}
+      {...(isConcealed && { autoFocus: false, editable: false })}
       style={[styles.input, style]}
     />
   );

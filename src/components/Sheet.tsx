@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { useIsConcealed } from "../hooks/useIsConcealed";
 import { useIsReducedMotion } from "../hooks/useIsReducedMotion";
 import { useI18n } from "../i18n";
 import { sizes } from "../styles/tokens";
@@ -28,6 +29,8 @@ export function Sheet(props: SheetProps): ReactElement {
   const { theme } = useUnistyles();
   const { t } = useI18n();
   const isReducedMotion = useIsReducedMotion();
+  // An open native sheet takes Android Back, so behind the lock it closes but keeps its content.
+  const isSuspended = useIsConcealed() && isOpen;
   const [shown, setShown] = useState({ props, isOpen, openCount: 0 });
   if (isOpen && shown.props !== props) {
     setShown({ props, isOpen, openCount: shown.openCount + (shown.isOpen ? 0 : 1) });
@@ -42,8 +45,8 @@ export function Sheet(props: SheetProps): ReactElement {
 
   return (
     <ModalBottomSheet
-      lazy
-      index={isOpen ? 1 : 0}
+      lazy={!isSuspended}
+      index={isOpen && !isSuspended ? 1 : 0}
       maxWidth={sizes.maxContentWidth}
       onCloseRequest={onClose}
       onIndexChange={(index) => index === 0 && onClose()}
