@@ -10,6 +10,7 @@ import { useFirstRecordStart } from "../../hooks/useFirstRecordStart";
 import { useSelectDay, useSelectedDay } from "../../hooks/useSelectedDay";
 import { useToday } from "../../hooks/useToday";
 import { useI18n } from "../../i18n";
+import { LockOfferCard } from "../lock";
 import { StartTimerButton, TimerBar } from "../timer";
 import { DayRecords } from "./DayRecords";
 import { EmptyDiary } from "./EmptyDiary";
@@ -63,6 +64,7 @@ export function CalendarScreen(): ReactElement {
           )
         }
       </QueryView>
+      <LockOfferCard />
       <MonthSheet
         isOpen={isMonthSheetOpen}
         selectedMonth={month}

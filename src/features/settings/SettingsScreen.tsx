@@ -14,6 +14,7 @@ import { useSetting } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n";
 import { LANGUAGE_NAMES } from "../../i18n/language";
 import { HealthRow } from "../health";
+import { DeleteAllDataRow, PrivacySection } from "../lock";
 import { MembershipBanner } from "../membership";
 import { FeedbackRow } from "./FeedbackRow";
 
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
           <HealthRow />
         </ListGroup>
       </Section>
+      <PrivacySection />
       <Section title={t("settings.sections.appearance")}>
         <ListGroup>
           <ListRow
@@ -64,6 +66,7 @@ export function SettingsScreen(): ReactElement {
             value={t("settings.yourDataValue")}
             onPress={() => router.navigate("/data")}
           />
+          <DeleteAllDataRow />
         </ListGroup>
       </Section>
       <Section title={t("settings.sections.about")}>
