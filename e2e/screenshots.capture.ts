@@ -1,5 +1,6 @@
 import { type Page, test } from "@playwright/test";
 
+import { enlargeText } from "./support/largeText";
 import { loadScenes, showScene } from "./support/scene";
 
 const LARGE_PHONE = { width: 390, height: 844 };
@@ -29,6 +30,12 @@ for (const { language, locale, colorSchemes } of VARIANTS) {
             await page.emulateMedia({ colorScheme });
             await saveScreenshot(page, `${language}-${colorScheme}-${size.width}`, scene.name);
           }
+        }
+        if (language === "en") {
+          await page.setViewportSize(LARGE_PHONE);
+          await page.emulateMedia({ colorScheme: "light" });
+          await enlargeText(page);
+          await saveScreenshot(page, "en-large-text-390", scene.name);
         }
       });
     }

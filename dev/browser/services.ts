@@ -1,7 +1,6 @@
 import Constants from "expo-constants";
 
 import { createDeviceCrypto } from "../../src/services/device/crypto";
-import { createDeviceLocalization } from "../../src/services/device/localization";
 import type { BaseServices } from "../applyParameters";
 import { createFakeHaptics } from "../fakes/haptics";
 import { createFakeScreenPrivacy } from "../fakes/screenPrivacy";
@@ -10,6 +9,7 @@ import { createBrowserAppLifecycle } from "./appLifecycle";
 import { createBrowserDatabaseStorage } from "./databaseStorage";
 import { BrowserDateTimePicker } from "./DateTimePicker";
 import { createBrowserFileTransfer } from "./fileTransfer";
+import { getBrowserLocale } from "./locale";
 
 export function createBrowserServices(): BaseServices {
   return {
@@ -29,7 +29,7 @@ export function createBrowserServices(): BaseServices {
     DateTimePicker: BrowserDateTimePicker,
     fileTransfer: createBrowserFileTransfer(),
     haptics: createFakeHaptics(),
-    localization: createDeviceLocalization(),
+    localization: { getDeviceLocale: getBrowserLocale },
     // The preview has no mail account, so it shows the address instead.
     mailComposer: { compose: () => Promise.resolve(false) },
     screenPrivacy: createFakeScreenPrivacy(),

@@ -15,6 +15,8 @@ interface ChipProps {
   role?: "button" | "checkbox" | "radio";
   variant?: "outlined" | "dashed" | "filled";
   isSelected?: boolean;
+  /** Shares the row's spare width instead of keeping wide padding, so a fixed set fits one line. */
+  isFlexible?: boolean;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
 }
@@ -26,6 +28,7 @@ export function Chip({
   role = "button",
   variant = "outlined",
   isSelected = false,
+  isFlexible = false,
   leadingIcon,
   trailingIcon,
 }: ChipProps): ReactElement {
@@ -38,7 +41,12 @@ export function Chip({
       aria-checked={role === "button" ? undefined : isSelected}
       hitSlop={(sizes.touchTarget - sizes.chip) / 2}
       onPress={onPress}
-      style={[styles.chip, styles[variant], isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        styles[variant],
+        isSelected && styles.selected,
+        isFlexible && styles.flexible,
+      ]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
       <Text variant={isSelected ? "labelStrong" : "label"} color={color}>
@@ -72,5 +80,6 @@ const styles = StyleSheet.create((theme) => ({
   dashed: { borderColor: theme.colors.textDisabled, borderStyle: "dashed" },
   filled: { backgroundColor: theme.colors.surfaceMuted, borderColor: theme.colors.surfaceMuted },
   selected: { backgroundColor: theme.colors.accentSubtle, borderColor: theme.colors.accent },
+  flexible: { flexGrow: 1, minWidth: 0, paddingHorizontal: spacing.sm },
   row: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", gap: spacing.sm },
 }));

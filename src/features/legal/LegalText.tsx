@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "../../components/Card";
-import { FeatureRow } from "../../components/FeatureRow";
 import type { IconName } from "../../components/Icon";
+import { IconBadge } from "../../components/IconBadge";
+import { Text } from "../../components/Text";
 import { type MessageKey, useI18n } from "../../i18n";
 import { spacing } from "../../styles/tokens";
 
@@ -36,10 +39,26 @@ export function LegalText({ document }: { document: LegalDocument }): ReactEleme
   const { t } = useI18n();
   // Focusable, so a hardware keyboard can scroll text that holds no control.
   return (
-    <Card tabIndex={0} style={{ gap: spacing.xl }}>
+    <Card tabIndex={0} style={styles.card}>
       {PARAGRAPHS[document].map(([icon, titleKey, textKey]) => (
-        <FeatureRow key={titleKey} icon={icon} title={t(titleKey)} description={t(textKey)} />
+        <View key={titleKey} style={styles.paragraph}>
+          <View style={styles.heading}>
+            <IconBadge icon={icon} size={32} />
+            <Text role="heading" variant="bodyStrong">
+              {t(titleKey)}
+            </Text>
+          </View>
+          <Text variant="label" color="textSecondary">
+            {t(textKey)}
+          </Text>
+        </View>
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xl, padding: spacing.xl },
+  paragraph: { gap: spacing.sm },
+  heading: { alignItems: "center", flexDirection: "row", gap: 10 },
+});

@@ -38,7 +38,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
     <View style={styles.container}>
       <BottomFade />
       <View style={styles.controls(bottomInset)}>
-        <View role="tablist" style={styles.tabList}>
+        <View role="tablist" testID="tabBar" style={styles.tabList}>
           {TABS.map(({ routeName, labelKey, icon }) => {
             const isActive = routeName === activeRouteName;
             const color = isActive ? "textPrimary" : "textMuted";

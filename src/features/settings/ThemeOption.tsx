@@ -21,10 +21,10 @@ function ThemePreview({ name }: { name: ThemeName }): ReactElement {
     <View style={[styles.preview, { backgroundColor: background, borderColor: border }]}>
       <View style={[styles.previewCard, { backgroundColor: surface }]}>
         <View style={styles.previewHeader}>
-          <Logo width={40} theme={theme} />
+          <Logo width={34} theme={theme} />
           <View style={styles.dots}>
             {rating.map((color) => (
-              <ColorDot key={color} color={color} size={7} />
+              <ColorDot key={color} color={color} size={6} />
             ))}
           </View>
         </View>

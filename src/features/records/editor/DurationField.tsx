@@ -56,6 +56,7 @@ export function DurationField({ draft, errors, updateDraft }: SectionProps): Rea
           <Chip
             key={count}
             role="radio"
+            isFlexible
             label={formatNumber(count)}
             accessibilityLabel={t("common.minutes", { count })}
             isSelected={count === getDraftDuration(draft)}

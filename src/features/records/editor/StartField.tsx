@@ -97,6 +97,7 @@ export function StartField({ draft, errors, updateDraft }: SectionProps): ReactE
           <Chip
             key={preset}
             role="radio"
+            isFlexible
             label={t(`editor.startPreset.${preset}`)}
             isSelected={preset === draft.startPreset}
             onPress={() =>
