@@ -4,7 +4,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { formatItemName, type ListItem } from "../domain/listItem";
-import { foldForSearch, normalizeName } from "../domain/text";
+import { containsTerm, toSearchTerm } from "../domain/search";
+import { normalizeName } from "../domain/text";
 import { useI18n } from "../i18n";
 import { corners, sizes, spacing } from "../styles/tokens";
 import { ColorDot } from "./Avatar";
@@ -32,8 +33,10 @@ export function ItemChecklist({
   onToggle,
 }: ItemChecklistProps): ReactElement | null {
   const { t } = useI18n();
-  const foldedSearch = foldForSearch(normalizeName(searchText));
-  const matchingItems = items.filter((item) => foldForSearch(item.name).includes(foldedSearch));
+  const searchTerm = toSearchTerm(normalizeName(searchText));
+  const matchingItems = searchTerm
+    ? items.filter(({ name }) => containsTerm(name, searchTerm))
+    : items;
   if (matchingItems.length === 0) {
     return emptyMessage === undefined ? null : (
       <Text variant="label" color="textMuted" align="center" style={styles.emptyMessage}>
@@ -51,16 +54,17 @@ export function ItemChecklist({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         style={{ marginTop: -1 }}
-        contentContainerStyle={{ paddingHorizontal: spacing.lg }}
-        renderItem={({ item }) => (
-          <ChoiceRow
-            role={role}
-            label={formatItemName(item)}
-            value={item.archived ? t("common.archived") : undefined}
-            leading={<ColorDot color={item.color} />}
-            isChecked={selectedIds.includes(item.id)}
-            onPress={() => onToggle(item)}
-          />
+        renderItem={({ item, index }) => (
+          <View style={styles.row(index === matchingItems.length - 1)}>
+            <ChoiceRow
+              role={role}
+              label={formatItemName(item)}
+              value={item.archived ? t("common.archived") : undefined}
+              leading={<ColorDot color={item.color} />}
+              isChecked={selectedIds.includes(item.id)}
+              onPress={() => onToggle(item)}
+            />
+          </View>
         )}
       />
     </View>
@@ -70,10 +74,17 @@ export function ItemChecklist({
 const styles = StyleSheet.create((theme) => ({
   card: {
     ...corners.card,
-    backgroundColor: theme.colors.surface,
     flex: 1,
     minHeight: sizes.listRow,
     overflow: "hidden",
   },
+  // The rows carry the background, so the card of a short list ends with its last row.
+  row: (isLast: boolean) => ({
+    backgroundColor: theme.colors.surface,
+    borderBottomLeftRadius: isLast ? corners.card.borderRadius : 0,
+    borderBottomRightRadius: isLast ? corners.card.borderRadius : 0,
+    borderCurve: "continuous",
+    paddingHorizontal: spacing.lg,
+  }),
   emptyMessage: { paddingVertical: spacing.xxl },
 }));

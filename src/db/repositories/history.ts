@@ -1,7 +1,12 @@
 import type { HistoryCriteria } from "../../domain/historyFilter";
 import type { RecordSummary } from "../../domain/record";
 import type { SqlReader } from "../database";
-import { buildHistoryScans, joinFragments, type SqlFragment } from "./historyConditions";
+import {
+  buildHistoryScans,
+  type HistoryScan,
+  joinFragments,
+  type SqlFragment,
+} from "./historyConditions";
 import { RECORD_SUMMARY_COLUMNS, type RecordSummaryRow, toRecordSummary } from "./recordRows";
 
 export const HISTORY_PAGE_SIZE = 20;
@@ -9,11 +14,15 @@ export const HISTORY_PAGE_SIZE = 20;
 /** The sort key of the last record of the previous page. */
 export type HistoryCursor = Pick<RecordSummary, "startAt" | "id">;
 
-function selectPageKeys(scan: SqlFragment, cursor: HistoryCursor | null): SqlFragment {
+/**
+ * Selects enough rows of `scan` to fill a page once UNION has removed the repeats. DISTINCT would
+ * make SQLite read every row of each item's index range instead of stopping at the limit.
+ */
+function selectPageKeys(scan: HistoryScan, cursor: HistoryCursor | null): SqlFragment {
   return {
     sql: `SELECT * FROM (
-      SELECT DISTINCT start_at, id ${scan.sql} ${cursor ? "AND (start_at, id) < (?, ?)" : ""}
-      ORDER BY start_at DESC, id DESC LIMIT ${HISTORY_PAGE_SIZE})`,
+      SELECT start_at, id ${scan.sql} ${cursor ? "AND (start_at, id) < (?, ?)" : ""}
+      ORDER BY start_at DESC, id DESC LIMIT ${HISTORY_PAGE_SIZE * scan.maxRowsPerRecord})`,
     parameters: cursor ? [...scan.parameters, cursor.startAt, cursor.id] : scan.parameters,
   };
 }
@@ -46,10 +55,10 @@ export async function countHistoryRecords(
   const scans = await buildHistoryScans(reader, criteria);
   const ids = joinFragments(
     scans.map(({ sql, parameters }) => ({ sql: `SELECT id ${sql}`, parameters })),
-    " UNION ",
+    " UNION ALL ",
   );
   const row = await reader.getFirst<{ recordCount: number }>(
-    `SELECT count(*) AS recordCount FROM (${ids.sql})`,
+    `SELECT count(${scans.length > 1 ? "DISTINCT id" : "*"}) AS recordCount FROM (${ids.sql})`,
     ids.parameters,
   );
   return row?.recordCount ?? 0;

@@ -1,7 +1,9 @@
 import { getDayRange } from "../../domain/dates";
 import type { HistoryCriteria } from "../../domain/historyFilter";
+import type { ListKind } from "../../domain/listItem";
 import type { SqlValue } from "../../services/databaseStorage";
 import type { SqlReader } from "../database";
+import { getListItemsByIds } from "./listItems";
 
 export interface SqlFragment {
   sql: string;
@@ -18,11 +20,19 @@ export function joinFragments(fragments: SqlFragment[], separator: string): SqlF
 /** A condition on one table, which has an index that yields its rows in `start_at` order. */
 interface TableCondition extends SqlFragment {
   table: "record" | "record_tag";
+  /** How many rows of one record can meet the condition, if more than one. */
+  maxRowsPerRecord?: number;
+}
+
+/** A `FROM ... WHERE ...` clause over the columns `start_at` and `id`. */
+export interface HistoryScan extends SqlFragment {
+  maxRowsPerRecord: number;
 }
 
 const RECORD_ID_COLUMNS = { record: "id", record_tag: "record_id" };
 
 const EVERY_RECORD: TableCondition = { table: "record", sql: "true", parameters: [] };
+const NO_RECORD: TableCondition = { table: "record", sql: "false", parameters: [] };
 
 const HAS_NO_PARTNER = `NOT EXISTS (
   SELECT 1 FROM record_tag CROSS JOIN list_item ON list_item.id = item_id
@@ -32,26 +42,21 @@ function toLikePattern(searchTerm: string): string {
   return `%${searchTerm.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
-/** Returns the conditions that must all hold, tags first, so that a tag's index leads the scan. */
+/** Returns the conditions that must all hold. The rarest item comes first, to lead the scan. */
 async function getFilterConditions(
   reader: SqlReader,
   { itemIds = [], protection }: HistoryCriteria,
 ): Promise<TableCondition[]> {
-  const places =
-    itemIds.length === 0
-      ? []
-      : await reader.getAll<{ id: string }>(
-          "SELECT id FROM list_item WHERE id IN (SELECT value FROM json_each(?)) AND +kind = 'place'",
-          [JSON.stringify(itemIds)],
-        );
-  const placeIds = places.map(({ id }) => id);
-  const conditions: TableCondition[] = [];
-  for (const id of itemIds.filter((itemId) => !placeIds.includes(itemId))) {
-    conditions.push({ table: "record_tag", sql: "item_id = ?", parameters: [id] });
-  }
-  for (const id of placeIds) {
-    conditions.push({ table: "record", sql: "location_id = ?", parameters: [id] });
-  }
+  const items = itemIds.length > 0 ? await getListItemsByIds(reader, itemIds) : [];
+  if (itemIds.some((itemId) => !items.some(({ id }) => id === itemId))) return [NO_RECORD];
+
+  const conditions = items
+    .sort((first, second) => first.recordCount - second.recordCount)
+    .map(({ id, kind }): TableCondition =>
+      kind === "place"
+        ? { table: "record", sql: "location_id = ?", parameters: [id] }
+        : { table: "record_tag", sql: "item_id = ?", parameters: [id] },
+    );
   if (protection) {
     conditions.push({ table: "record", sql: "protection = ?", parameters: [protection] });
   }
@@ -59,15 +64,42 @@ async function getFilterConditions(
 }
 
 /** Returns the conditions of which one must hold: on the notes, the place or a tag. */
-function getSearchConditions(searchTerm: string): TableCondition[] {
-  const parameters = [toLikePattern(searchTerm)];
-  const matchingItemIds = "SELECT id FROM list_item WHERE name_folded LIKE ? ESCAPE '\\'";
-  return [
-    // The inequality lets SQLite use the partial index on notes.
-    { table: "record", sql: "notes_folded <> '' AND notes_folded LIKE ? ESCAPE '\\'", parameters },
-    { table: "record", sql: `location_id IN (${matchingItemIds})`, parameters },
-    { table: "record_tag", sql: `item_id IN (${matchingItemIds})`, parameters },
+async function getSearchConditions(
+  reader: SqlReader,
+  searchTerm: string,
+): Promise<TableCondition[]> {
+  const pattern = toLikePattern(searchTerm);
+  const items = await reader.getAll<{ id: string; kind: ListKind }>(
+    "SELECT id, kind FROM list_item WHERE name_folded LIKE ? ESCAPE '\\'",
+    [pattern],
+  );
+  const placeIds = items.filter(({ kind }) => kind === "place").map(({ id }) => id);
+  const tagIds = items.filter(({ kind }) => kind !== "place").map(({ id }) => id);
+
+  const conditions: TableCondition[] = [
+    {
+      table: "record",
+      // The inequality lets SQLite use the partial index on notes.
+      sql: "notes_folded <> '' AND notes_folded LIKE ? ESCAPE '\\'",
+      parameters: [pattern],
+    },
   ];
+  if (placeIds.length > 0) {
+    conditions.push({
+      table: "record",
+      sql: "location_id IN (SELECT value FROM json_each(?))",
+      parameters: [JSON.stringify(placeIds)],
+    });
+  }
+  if (tagIds.length > 0) {
+    conditions.push({
+      table: "record_tag",
+      sql: "item_id IN (SELECT value FROM json_each(?))",
+      parameters: [JSON.stringify(tagIds)],
+      maxRowsPerRecord: tagIds.length,
+    });
+  }
+  return conditions;
 }
 
 /** Returns the conditions on the columns that both tables have. */
@@ -90,7 +122,7 @@ function toExistsCondition({ table, sql, parameters }: TableCondition): SqlFragm
 }
 
 /** Scans the index of the first of `tableConditions` and checks each row against the others. */
-function buildScan(tableConditions: TableCondition[], entryConditions: SqlFragment[]): SqlFragment {
+function buildScan(tableConditions: TableCondition[], entryConditions: SqlFragment[]): HistoryScan {
   const [leader = EVERY_RECORD, ...otherConditions] = tableConditions;
   const source = {
     sql: `FROM (
@@ -99,24 +131,23 @@ function buildScan(tableConditions: TableCondition[], entryConditions: SqlFragme
     ) AS entry WHERE true`,
     parameters: leader.parameters,
   };
-  return joinFragments(
-    [source, ...entryConditions, ...otherConditions.map(toExistsCondition)],
-    " AND ",
-  );
+  const checks = [...entryConditions, ...otherConditions.map(toExistsCondition)];
+  return {
+    ...joinFragments([source, ...checks], " AND "),
+    maxRowsPerRecord: leader.maxRowsPerRecord ?? 1,
+  };
 }
 
-/**
- * Returns `FROM ... WHERE ...` clauses over the columns `start_at` and `id`. The union of their
- * rows is the set of records that meet `criteria`.
- */
+/** Returns scans whose union is the set of records that meet `criteria`. */
 export async function buildHistoryScans(
   reader: SqlReader,
   criteria: HistoryCriteria,
-): Promise<SqlFragment[]> {
+): Promise<HistoryScan[]> {
   const filterConditions = await getFilterConditions(reader, criteria);
   const entryConditions = getEntryConditions(criteria);
   if (!criteria.searchTerm) return [buildScan(filterConditions, entryConditions)];
-  return getSearchConditions(criteria.searchTerm).map((searchCondition) =>
+  const searchConditions = await getSearchConditions(reader, criteria.searchTerm);
+  return searchConditions.map((searchCondition) =>
     buildScan([searchCondition, ...filterConditions], entryConditions),
   );
 }

@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, ScrollView } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { Chip, ChipRow } from "../../components/Chip";
 import type { HistoryFilter } from "../../domain/historyFilter";
 import type { ListItem } from "../../domain/listItem";
 import { useI18n } from "../../i18n";
+import { sizes, spacing } from "../../styles/tokens";
 import { type ActiveFilter, listActiveFilters } from "./activeFilters";
 import { FILTER_CATEGORIES, type FilterCategory, FilterSheet } from "./FilterSheet";
 
@@ -57,17 +59,15 @@ export function FilterBar({ filter, items, onChange }: FilterBarProps): ReactEle
   }
 
   return (
-    <ChipRow>
-      {otherFilters.map(renderActiveChip)}
-      {FILTER_CATEGORIES.flatMap(renderCategory)}
-      {activeFilters.length > 0 && (
-        <Chip
-          variant="dashed"
-          label={t("history.clear")}
-          accessibilityLabel={t("history.clearFilters")}
-          onPress={() => onChange({})}
-        />
-      )}
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.viewport}
+    >
+      <ChipRow style={styles.chips}>
+        {otherFilters.map(renderActiveChip)}
+        {FILTER_CATEGORIES.flatMap(renderCategory)}
+      </ChipRow>
       <FilterSheet
         category={openCategory}
         filter={filter}
@@ -75,6 +75,12 @@ export function FilterBar({ filter, items, onChange }: FilterBarProps): ReactEle
         onChange={onChange}
         onClose={() => setOpenCategory(null)}
       />
-    </ChipRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text the chips scroll, so that they cannot crowd out the list.
+  viewport: { flexGrow: 0, marginVertical: -spacing.xs, maxHeight: 3 * sizes.touchTarget },
+  chips: { paddingVertical: spacing.xs },
+});

@@ -17,8 +17,10 @@ export function FilteredRecordsScreen(): ReactElement {
       key={JSON.stringify(filter)}
       initialFilter={filter}
       bottomPadding={useBottomInset()}
-      renderTitle={(count) => (
-        <BackHeader title={count === undefined ? undefined : t("common.recordCount", { count })} />
+      renderTitle={(count, action) => (
+        <BackHeader title={count === undefined ? undefined : t("common.recordCount", { count })}>
+          {action}
+        </BackHeader>
       )}
     />
   );

@@ -11,11 +11,13 @@ export function HistoryScreen(): ReactElement {
     <RecordBrowser
       initialFilter={{}}
       bottomPadding={useTabBarClearance()}
-      renderTitle={(matchCount) => (
+      renderTitle={(matchCount, action) => (
         <TitleHeader
           title={t("common.tabs.history")}
           detail={matchCount === undefined ? undefined : formatNumber(matchCount)}
-        />
+        >
+          {action}
+        </TitleHeader>
       )}
     />
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
+import { Chip } from "../../components/Chip";
 import { QueryView } from "../../components/QueryView";
 import { ScreenFrame } from "../../components/ScreenFrame";
 import { SearchField } from "../../components/SearchField";
@@ -20,7 +21,7 @@ interface RecordBrowserProps {
   initialFilter: HistoryFilter;
   bottomPadding: number;
   /** `matchCount` is `undefined` until it is known, and for an empty diary. */
-  renderTitle: (matchCount: number | undefined) => ReactNode;
+  renderTitle: (matchCount: number | undefined, action: ReactNode) => ReactNode;
 }
 
 /** The search field, the filters and the list of matching records. */
@@ -33,18 +34,26 @@ export function RecordBrowser(props: RecordBrowserProps): ReactElement {
   const { data, matchCount: count } = history;
   const isRestricted = data && (isFilterActive(data.criteria) || data.criteria.searchTerm !== "");
   const isDiaryEmpty = data?.records.length === 0 && !isRestricted;
-  useAnnouncement(isRestricted && count !== undefined ? t("common.recordCount", { count }) : null);
+  const isCountAnnounced = isRestricted && history.isCountCurrent && count !== undefined;
+  useAnnouncement(isCountAnnounced ? t("common.recordCount", { count }) : null);
 
   function clearCriteria(): void {
     setFilter({});
     setSearchText("");
   }
 
+  const clearButton = isFilterActive(filter) && (
+    <Chip
+      label={t("history.clear")}
+      accessibilityLabel={t("history.clearFilters")}
+      onPress={clearCriteria}
+    />
+  );
   const header = isDiaryEmpty ? (
-    renderTitle(undefined)
+    renderTitle(undefined, null)
   ) : (
     <>
-      {renderTitle(count)}
+      {renderTitle(count, clearButton)}
       <SearchField
         label={t("common.search")}
         placeholder={t("history.searchPlaceholder")}

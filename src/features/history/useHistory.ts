@@ -24,6 +24,8 @@ interface History {
   /** The result so far, with every list item for the filter controls. */
   data: (HistoryResult & { items: ListItem[] }) | undefined;
   matchCount: number | undefined;
+  /** False while `matchCount` is still that of earlier criteria, or the screen is not focused. */
+  isCountCurrent: boolean;
   isError: boolean;
   refetch: () => Promise<unknown>;
   loadNextPage: () => Promise<void>;
@@ -60,13 +62,15 @@ export function useHistory(criteria: HistoryCriteria): History {
   const countQuery = useDiaryQuery(
     ["historyCount", criteria],
     (reader) => countHistoryRecords(reader, criteria),
-    options,
+    // Counting reads every match, so it waits for the first page and skips superseded keystrokes.
+    { ...options, enabled: isFocused && pagesQuery.isSuccess && !pagesQuery.isPlaceholderData },
   );
   const queries = [pagesQuery, itemsQuery, countQuery];
 
   return {
     data: pagesQuery.data && itemsQuery.data && { ...pagesQuery.data, items: itemsQuery.data },
     matchCount: countQuery.data,
+    isCountCurrent: isFocused && !countQuery.isPlaceholderData,
     isError: queries.some((query) => query.isError),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
     async loadNextPage() {
