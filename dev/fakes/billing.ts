@@ -7,7 +7,7 @@ import type { KeyValueStorage, PreviewParameters } from "../previewParameters";
 import { waitForDelay } from "./delay";
 
 /** `unreachable` still serves the offers, as a store does from its cache; `offline` does not. */
-export type BillingMode = PreviewParameters["billing"] | "failed" | "offline";
+export type BillingMode = PreviewParameters["billing"];
 export type MembershipState = PreviewParameters["membership"];
 
 export interface FakeBilling extends Billing {

@@ -3,13 +3,7 @@ import type { PreviewParameters } from "../previewParameters";
 import { waitForDelay } from "./delay";
 
 /** `undisclosed` is a denial on iOS: an unknown permission and no samples. */
-export type HealthMode =
-  | PreviewParameters["health"]
-  | "undisclosed"
-  | "partial"
-  | "outOfRange"
-  | "slow"
-  | "failed";
+export type HealthMode = PreviewParameters["health"];
 
 export const SLOW_READ_DELAY_MS = 30_000;
 

@@ -21,13 +21,13 @@ function describeValues(t: Translate, values: HealthValues): string {
   return t(values.calories === undefined ? "health.result.noCalories" : "health.result.imported");
 }
 
-function DeniedNotice(): ReactElement {
+function SettingsNotice({ message }: { message: string }): ReactElement {
   const { t } = useI18n();
   const { openSettings, errorMessage } = useHealthSettings();
   return (
     <>
       <Notice
-        message={t("health.result.denied")}
+        message={message}
         action={{ label: t("health.openSettings"), onPress: openSettings }}
       />
       <FieldError message={errorMessage} />
@@ -41,13 +41,10 @@ export function HealthResultMessage({ result }: { result: HealthResult }): React
     case "read":
       return <Notice message={describeValues(t, result.values)} />;
     case "denied":
-      return <DeniedNotice />;
+      return <SettingsNotice message={t("health.result.denied")} />;
     case "noDataOrDenied":
       return (
-        <>
-          <Notice message={t("health.result.noData")} />
-          <DeniedNotice />
-        </>
+        <SettingsNotice message={`${t("health.result.noData")}\n${t("health.result.denied")}`} />
       );
     default:
       return <Notice message={t(`health.result.${result.status}`)} />;

@@ -4,6 +4,7 @@ import { useLifecycleListener } from "../../hooks/useLifecycleListener";
 import { useServices } from "../../hooks/useServices";
 import { useSession } from "../../hooks/useSession";
 import type { HealthPermission } from "../../services/health";
+import { useLockSuspension } from "../lock";
 
 export type PermissionState = HealthPermission | "notRequested";
 
@@ -23,8 +24,9 @@ export function useHealthPermission(): UseQueryResult<PermissionState> {
 export function usePermissionRequest(): () => Promise<HealthPermission> {
   const { health } = useServices();
   const { queryClient } = useSession();
+  const runWithoutLocking = useLockSuspension();
   return async () => {
-    const permission = await health.requestRead();
+    const permission = await runWithoutLocking(() => health.requestRead());
     void queryClient.invalidateQueries({ queryKey: QUERY_KEY });
     return permission;
   };

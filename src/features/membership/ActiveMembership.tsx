@@ -21,7 +21,7 @@ interface ActiveMembershipProps {
   onChangePlan: () => void;
 }
 
-/** Shows no renewal date, because Google Play does not give the client one. */
+/** Shows no renewal date: the entitlement has no real one on Google Play, and no renewal flag. */
 export function ActiveMembership({ plan, onChangePlan }: ActiveMembershipProps): ReactElement {
   const { t } = useI18n();
   const { billing } = useServices();
@@ -39,7 +39,9 @@ export function ActiveMembership({ plan, onChangePlan }: ActiveMembershipProps):
           <FeatureRow
             icon="check-circle"
             title={t(`membership.plans.${plan}.name`)}
-            description={t(`membership.plans.${plan}.renewal`)}
+            description={t(
+              isSubscription ? "membership.active.billing" : "membership.plans.lifetime.renewal",
+            )}
           />
         )}
         {!isSubscription && (

@@ -36,5 +36,5 @@ export function OfferList(props: OfferListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
+  list: { gap: spacing.sm, marginTop: spacing.sm },
 });

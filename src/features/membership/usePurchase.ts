@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import type { Entitlement } from "../../domain/membership";
 import { useServices } from "../../hooks/useServices";
 import { useSession } from "../../hooks/useSession";
+import { useLockSuspension } from "../lock";
 import { STORE_TIMEOUT_MS } from "./storeTimeout";
 
 export type PurchaseStatus =
@@ -28,6 +29,7 @@ export interface Purchase {
 export function usePurchase(): Purchase {
   const { billing, haptics } = useServices();
   const { entitlementStore } = useSession();
+  const runWithoutLocking = useLockSuspension();
   const [status, setStatus] = useState<PurchaseStatus>("idle");
   // A ref, because a second tap can arrive before a state change has rendered.
   const attemptRef = useRef({ isBusy: false });
@@ -58,7 +60,7 @@ export function usePurchase(): Purchase {
       reportStatus("buying");
     }
 
-    const result = await billing.buy(productId, handleSheetShown);
+    const result = await runWithoutLocking(() => billing.buy(productId, handleSheetShown));
     clearTimeout(timeoutId);
     if (result.status === "purchased") applyAnswer(result.entitlement);
     reportStatus(result.status === "purchased" ? "confirmed" : result.status);
@@ -69,7 +71,7 @@ export function usePurchase(): Purchase {
     if (attemptRef.current.isBusy) return;
     const reportStatus = startAttempt();
     reportStatus("restoring");
-    const entitlement = await billing.restore().catch(() => null);
+    const entitlement = await runWithoutLocking(() => billing.restore()).catch(() => null);
     if (entitlement === null) {
       reportStatus("restoreFailed");
       return;

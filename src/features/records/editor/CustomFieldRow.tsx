@@ -107,5 +107,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     minHeight: sizes.touchTarget,
   },
   typedControls: { flexBasis: 120 * runtime.fontScale },
-  input: { alignSelf: "stretch", flex: 1, textAlign: "right" },
+  input: { alignSelf: "stretch", flex: 1, marginLeft: spacing.sm, textAlign: "right" },
 }));

@@ -54,7 +54,7 @@ export const health = {
   requestFailed: "Health didn’t answer. Please try again.",
   factsTitle: "How it works",
   facts: {
-    scope: { title: "Two measurements", description: "Heart rate and active energy, nothing else" },
+    scope: { title: "Two measurements", description: "Just heart rate and active energy" },
     timing: { title: "Only when you ask", description: "And only for the time of that record" },
     readOnly: { title: "Nothing goes back", description: "Linen never writes to Health" },
   },

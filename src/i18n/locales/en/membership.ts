@@ -56,6 +56,7 @@ export const membership = {
   active: {
     title: "You’re a member",
     message: "Thank you for keeping Linen independent and free of ads.",
+    billing: "Billed through your store account",
     included: "Included",
     manage: "Manage subscription",
     manageFailed: "The store couldn’t be opened. You’ll find your subscriptions in its app.",
