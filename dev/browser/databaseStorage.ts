@@ -2,6 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import type { DatabaseStorage } from "../../src/services/databaseStorage";
 import { toSqlConnection } from "../../src/services/device/sqliteConnection";
+import { readEncryptedBackup, writeEncryptedBackup } from "./encryptedBackup";
 
 const DATABASE_NAME = "linen-preview.db";
 const FILE_FLAG = "linen.hasDatabase";
@@ -23,5 +24,7 @@ export function createBrowserDatabaseStorage(): DatabaseStorage {
     hasDeletionMarker: async () => localStorage.getItem(DELETION_MARKER) !== null,
     writeDeletionMarker: async () => localStorage.setItem(DELETION_MARKER, "true"),
     removeDeletionMarker: async () => localStorage.removeItem(DELETION_MARKER),
+    writeEncryptedBackup,
+    readEncryptedBackup,
   };
 }

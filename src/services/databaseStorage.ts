@@ -29,6 +29,10 @@ export interface DatabaseStorage {
   hasDeletionMarker(): Promise<boolean>;
   writeDeletionMarker(): Promise<void>;
   removeDeletionMarker(): Promise<void>;
+  /** Creates a backup at `path`, which comes from `FileTransfer` and must not exist yet. */
+  writeEncryptedBackup(path: string, password: string, content: string): Promise<void>;
+  /** Rejects with `WrongPasswordError` or `DamagedBackupError`. */
+  readEncryptedBackup(path: string, password: string): Promise<string>;
 }
 
 /**

@@ -29,6 +29,8 @@ function createQueryClient(): QueryClient {
 }
 
 export async function openSession(services: Services): Promise<Session> {
+  // A file that cannot be removed now is removed by the next export or launch.
+  services.fileTransfer.deleteTemporaryFiles().catch(() => undefined);
   const database = await openDatabase(services);
   try {
     const settings = await getSettings(database);

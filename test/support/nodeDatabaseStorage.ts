@@ -8,6 +8,7 @@ import {
   type SqlConnection,
   type SqlValue,
 } from "../../src/services/databaseStorage";
+import { readBackupFile, writeBackupFile } from "../../src/services/encryptedBackup";
 
 /** better-sqlite3 treats `?1` as a named parameter, while expo-sqlite binds it by position. */
 function toBindings(sql: string, parameters: SqlValue[]): unknown {
@@ -73,5 +74,9 @@ export function createNodeDatabaseStorage(rootDirectory: string): NodeDatabaseSt
     hasDeletionMarker: async () => existsSync(markerPath),
     writeDeletionMarker: async () => writeFileSync(markerPath, ""),
     removeDeletionMarker: async () => rmSync(markerPath),
+    writeEncryptedBackup: (path, password, content) =>
+      writeBackupFile(openSqlCipherFile(":memory:"), path, password, content),
+    readEncryptedBackup: (path, password) =>
+      readBackupFile(openSqlCipherFile(":memory:"), path, password),
   };
 }

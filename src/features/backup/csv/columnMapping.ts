@@ -1,0 +1,78 @@
+import type { CustomField } from "../../../domain/customField";
+import { MAX_NAME_LENGTH } from "../../../domain/listItem";
+import { getNameKey, normalizeName } from "../../../domain/text";
+import { parseFieldTitle } from "./cellEscapes";
+import { type BuiltInTarget, recognizeTitle } from "./columnTitles";
+import { type CsvColumn, isDateCell } from "./csvTable";
+
+export type ColumnTarget = BuiltInTarget | "custom" | "ignored";
+
+export interface MappedColumn extends CsvColumn {
+  target: ColumnTarget;
+}
+
+/** The targets that can take several columns, such as "Partner 1" and "Partner 2". */
+const REPEATABLE_TARGETS = new Set<ColumnTarget>([
+  "partner",
+  "clothing",
+  "prop",
+  "pose",
+  "notes",
+  "custom",
+  "ignored",
+]);
+
+function findFieldByTitle(title: string, fields: CustomField[]): CustomField | undefined {
+  return fields.find((field) => getNameKey(field.label) === getNameKey(title));
+}
+
+function suggestTarget(title: string, storedFields: CustomField[]): ColumnTarget {
+  if (parseFieldTitle(title)) return "custom";
+  return recognizeTitle(title) ?? (findFieldByTitle(title, storedFields) ? "custom" : "ignored");
+}
+
+/** Maps each column by its title. The date column may also be recognized by its first value. */
+export function suggestMapping(columns: CsvColumn[], storedFields: CustomField[]): MappedColumn[] {
+  const mapping = columns.map((column) => ({
+    ...column,
+    target: suggestTarget(column.title, storedFields),
+  }));
+  if (!mapping.some(({ target }) => target === "date")) {
+    // "Start" is a time beside a date column, and the date without one.
+    const dateColumn =
+      mapping.find(({ target, example }) => target === "time" && isDateCell(example)) ??
+      mapping.find(({ target, example }) => target === "ignored" && isDateCell(example)) ??
+      mapping.find(({ target }) => target === "time");
+    if (dateColumn) dateColumn.target = "date";
+  }
+  return mapping.map((column) => {
+    const isFirst = mapping.find(({ target }) => target === column.target) === column;
+    return isFirst || REPEATABLE_TARGETS.has(column.target)
+      ? column
+      : { ...column, target: "ignored" };
+  });
+}
+
+/** Maps the column at `columnIndex` to `target`, which a column that had it alone gives up. */
+export function assignTarget(
+  mapping: MappedColumn[],
+  columnIndex: number,
+  target: ColumnTarget,
+): MappedColumn[] {
+  return mapping.map((column) => {
+    if (column.index === columnIndex) return { ...column, target };
+    const isReplaced = column.target === target && !REPEATABLE_TARGETS.has(target);
+    return isReplaced ? { ...column, target: "ignored" } : column;
+  });
+}
+
+/** Returns the custom field that a column holds. Without a known type it holds text. */
+export function getColumnField(
+  { index, title }: CsvColumn,
+  storedFields: CustomField[],
+): Pick<CustomField, "label" | "type"> {
+  const { label, type } = parseFieldTitle(title) ??
+    findFieldByTitle(title, storedFields) ?? { label: title, type: "text" };
+  const shortLabel = Array.from(normalizeName(label)).slice(0, MAX_NAME_LENGTH).join("").trim();
+  return { label: shortLabel || `#${index + 1}`, type };
+}

@@ -1,0 +1,91 @@
+import { isExists } from "date-fns/isExists";
+import { parseISO } from "date-fns/parseISO";
+
+import type { DayKey } from "../../../domain/dates";
+import { foldForSearch } from "../../../domain/text";
+import { getCalendarWord, splitDateTokens } from "./calendarWords";
+
+export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface TimeOfDay {
+  /** `HH:mm:ss` */
+  clock: string;
+  /** An ISO 8601 offset, or "" for the device's time zone. */
+  offset: string;
+}
+
+const MAX_DATE_CELL_LENGTH = 80;
+const TIME_IN_DATE = /(^|[\st,日])(\d{1,2}(?::\d|h\d|\s?[ap]\.?\s?m\b|\.\d\d\s?[ap]m).*)$/;
+const TIME_PATTERN =
+  /^(\d{1,2})(?:[:.h時点]?(\d\d)分?(?:[:.](\d\d)(?:[.,]\d+)?)?)?\s?(?:([ap])\.?\s?m?\.?|(uhr|h|時|点))?\s?(z|utc|gmt)?([+-]\d\d(?::?\d\d)?)?$/;
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, "0");
+}
+
+/** Folds a cell and separates the time that may follow its date. Either part can be "". */
+export function splitDateAndTime(cell: string): { dateText: string; timeText: string } {
+  const text = foldForSearch(cell.slice(0, MAX_DATE_CELL_LENGTH)).replace(/\s+/g, " ");
+  const timeText = TIME_IN_DATE.exec(text)?.[2] ?? "";
+  return { dateText: text.slice(0, text.length - timeText.length), timeText };
+}
+
+/** Parses folded text such as "21:30", "9:30 pm", "9pm", "21.30", "21h30" or "21:30:00+01:00". */
+export function parseTime(text: string): TimeOfDay | null {
+  const match = TIME_PATTERN.exec(text);
+  if (!match) return null;
+  const [, hourText, minute, second = "00", meridiem, hourUnit, utcName, offset] = match;
+  // A bare "9" could be morning, evening or not a time at all.
+  if (!minute && !meridiem && !hourUnit) return null;
+  const writtenHour = Number(hourText);
+  if (writtenHour > (meridiem ? 12 : 23) || Number(minute) > 59 || Number(second) > 59) return null;
+  const hour = meridiem ? (writtenHour % 12) + (meridiem === "p" ? 12 : 0) : writtenHour;
+  return {
+    clock: `${padNumber(hour)}:${minute ?? "00"}:${second}`,
+    offset: offset ?? (utcName ? "Z" : ""),
+  };
+}
+
+/** Two-digit years follow POSIX: 69 to 99 are in the 1900s. */
+function createDayKey(yearText = "", month = Number.NaN, dayText = ""): DayKey | null {
+  if (!/^(\d\d){1,2}$/.test(yearText) || dayText.length > 2) return null;
+  const century = yearText.length === 4 ? 0 : Number(yearText) < 69 ? 2000 : 1900;
+  const year = century + Number(yearText);
+  if (year < 1000 || !isExists(year, month - 1, Number(dayText))) return null;
+  return `${year}-${padNumber(month)}-${padNumber(Number(dayText))}`;
+}
+
+/** Parses folded text. `order` applies only when the text itself does not show its order. */
+export function parseDay(text: string, order: DateOrder): DayKey | null {
+  const numbers: string[] = [];
+  let namedMonth: number | undefined;
+  for (const token of splitDateTokens(text.replace(/^(\d{4})(\d\d)(\d\d)/, "$1-$2-$3"))) {
+    if (/\d/.test(token)) {
+      numbers.push(token);
+      continue;
+    }
+    const word = getCalendarWord(token);
+    if (word === undefined) return null;
+    // The last name counts, because "mar" before a date is also a Tuesday.
+    if (word !== "filler") namedMonth = word;
+  }
+
+  const [first, second, third] = numbers;
+  const isYearFirst = first?.length === 4;
+  if (numbers.length === 2) {
+    return isYearFirst
+      ? createDayKey(first, namedMonth, second)
+      : createDayKey(second, namedMonth, first);
+  }
+  if (numbers.length !== 3) return null;
+  if (isYearFirst || order === "yearFirst") return createDayKey(first, Number(second), third);
+  return order === "dayFirst"
+    ? createDayKey(third, Number(second), first)
+    : createDayKey(third, Number(first), second);
+}
+
+/** Returns an invalid date for an offset that does not exist. */
+export function createInstant(day: DayKey, time: TimeOfDay): Date {
+  return parseISO(`${day}T${time.clock}${time.offset}`);
+}
