@@ -31,25 +31,33 @@ function suggestTarget(title: string, storedFields: CustomField[]): ColumnTarget
   return recognizeTitle(title) ?? (findFieldByTitle(title, storedFields) ? "custom" : "ignored");
 }
 
-/** Maps each column by its title. The date column may also be recognized by its first value. */
+/** "Day" may hold weekdays and "Start" may hold dates, so the values decide before the titles. */
+function findDateColumn(mapping: MappedColumn[]): MappedColumn | undefined {
+  const datedColumns = mapping.filter(({ example }) => isDateCell(example));
+  const findColumn = (columns: MappedColumn[], target: ColumnTarget): MappedColumn | undefined =>
+    columns.find((column) => column.target === target);
+  return (
+    findColumn(datedColumns, "date") ??
+    findColumn(datedColumns, "time") ??
+    findColumn(mapping, "date") ??
+    findColumn(datedColumns, "ignored") ??
+    findColumn(mapping, "time")
+  );
+}
+
+/** Maps each column by its title. Of several columns for one value, the first is used. */
 export function suggestMapping(columns: CsvColumn[], storedFields: CustomField[]): MappedColumn[] {
-  const mapping = columns.map((column) => ({
+  const titleMapping = columns.map((column) => ({
     ...column,
     target: suggestTarget(column.title, storedFields),
   }));
-  if (!mapping.some(({ target }) => target === "date")) {
-    // "Start" is a time beside a date column, and the date without one.
-    const dateColumn =
-      mapping.find(({ target, example }) => target === "time" && isDateCell(example)) ??
-      mapping.find(({ target, example }) => target === "ignored" && isDateCell(example)) ??
-      mapping.find(({ target }) => target === "time");
-    if (dateColumn) dateColumn.target = "date";
-  }
+  const dateColumn = findDateColumn(titleMapping);
+  const mapping = dateColumn ? assignTarget(titleMapping, dateColumn.index, "date") : titleMapping;
   return mapping.map((column) => {
     const isFirst = mapping.find(({ target }) => target === column.target) === column;
-    return isFirst || REPEATABLE_TARGETS.has(column.target)
-      ? column
-      : { ...column, target: "ignored" };
+    // Joining two columns of notes changes the text, so it is left to the user.
+    const canRepeat = REPEATABLE_TARGETS.has(column.target) && column.target !== "notes";
+    return isFirst || canRepeat ? column : { ...column, target: "ignored" };
   });
 }
 

@@ -10,7 +10,7 @@ const TITLES_BY_TARGET = {
   durationMin: `duration, duration min, duration minutes, duration in minutes, duration hours,
     duration seconds, minutes, mins, min, hours, seconds, length, how long, dauer, minuten, stunden,
     duración, minutos, durée, duração, длительность, минуты, 所要時間, 長さ, 时长, 分钟`,
-  partner: `partner, partners, who, with, with whom, person, people, name, partnerin, wer, mit,
+  partner: `partner, partners, who, with, with whom, person, people, partnerin, wer, mit,
     pareja, parejas, partenaire, partenaires, parceiro, parceira, parceiros, партнёр, партнёры,
     相手, パートナー, 伴侣`,
   place: "place, places, location, where, ort, wo, lugar, lieu, local, место, 場所, 地点",

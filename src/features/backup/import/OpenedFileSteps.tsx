@@ -1,0 +1,90 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type ReactElement, useRef, useState } from "react";
+
+import { ReadError } from "../../../components/QueryView";
+import { useDiaryMutation } from "../../../hooks/useDiaryMutation";
+import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
+import { useServices } from "../../../hooks/useServices";
+import { useI18n } from "../../../i18n";
+import { runImport } from "../plan/importPlan";
+import { createImportPreview, getInitialOptions } from "../preview/importPreview";
+import { PreviewStep } from "../preview/PreviewStep";
+import { useProgress } from "../progress/useProgress";
+import type { ImportSource } from "../source/importSource";
+import { DoneStep } from "./DoneStep";
+import { ImportFrame, ProgressStep } from "./ImportFrame";
+import type { OpenedFile } from "./useImportFile";
+
+interface OpenedFileStepsProps {
+  file: OpenedFile;
+  onPick: () => void;
+}
+
+/** Previews an opened file, and imports it on confirmation. */
+export function OpenedFileSteps({ file, onPick }: OpenedFileStepsProps): ReactElement {
+  const { t, timeZone } = useI18n();
+  const { clock, crypto } = useServices();
+  const [options, setOptions] = useState(() => getInitialOptions(file.content));
+  const [previewShare, onPreviewProgress] = useProgress();
+  const [importShare, onImportProgress] = useProgress();
+  // A ref, because a second tap can arrive before a state change has rendered.
+  const isImportingRef = useRef(false);
+  const createUuid = (): string => crypto.createUuid();
+
+  const mutation = useDiaryMutation((database, source: ImportSource) =>
+    runImport(database, source, createUuid, onImportProgress),
+  );
+  // Leaving would hide a failure from the user.
+  usePreventRemove(mutation.isPending, () => undefined);
+
+  const query = useDiaryQuery(
+    ["importPreview", file.id, options],
+    (database) => {
+      const environment = { now: clock.getNow(), timeZone, createUuid };
+      return createImportPreview(database, file.content, options, environment, onPreviewProgress);
+    },
+    {
+      enabled: mutation.isIdle || mutation.isError,
+      gcTime: 0,
+      placeholderData: keepPreviousData,
+      structuralSharing: false,
+    },
+  );
+
+  function startImport(source: ImportSource): void {
+    if (isImportingRef.current) return;
+    isImportingRef.current = true;
+    mutation.mutate(source, {
+      onError() {
+        isImportingRef.current = false;
+      },
+    });
+  }
+
+  if (mutation.isSuccess) return <DoneStep recordCount={mutation.data.additions.records.length} />;
+  if (mutation.isPending) {
+    return <ProgressStep label={t("backup.import.writing")} share={importShare} />;
+  }
+  if (query.isError) {
+    return (
+      <ImportFrame>
+        <ReadError onRetry={() => void query.refetch()} />
+      </ImportFrame>
+    );
+  }
+  if (!query.data)
+    return <ProgressStep label={t("backup.import.comparing")} share={previewShare} />;
+  return (
+    <PreviewStep
+      fileName={file.name}
+      preview={query.data}
+      isOutdated={query.isFetching}
+      options={options}
+      importError={mutation.error}
+      onChangeOptions={setOptions}
+      onImport={startImport}
+      onPick={onPick}
+    />
+  );
+}

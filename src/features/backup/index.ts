@@ -1,0 +1,3 @@
+export { BackupReminderCard } from "./export/BackupReminderCard";
+export { DataScreen } from "./export/DataScreen";
+export { ImportScreen } from "./import/ImportScreen";
