@@ -1,6 +1,7 @@
 import { openDatabase } from "../src/db/openDatabase";
 import { cacheEntitlement } from "../src/db/repositories/entitlement";
 import { saveSettings } from "../src/db/repositories/settings";
+import { getDayStart, toDayKey } from "../src/domain/dates";
 import type { Services } from "../src/services";
 import { createFakeBilling } from "./fakes/billing";
 import { createFakeBiometrics } from "./fakes/biometrics";
@@ -21,6 +22,9 @@ const DIARY_SIZES = {
   large: { recordCount: 10_000, dayCount: 3650 },
 };
 
+/** Since then, the large diary has enough records for the backup reminder and the sample does not. */
+const DAYS_SINCE_EXPORT = 20;
+
 /** Adds the switchable fakes, and seeds the diary and the membership if their parameter changed. */
 export async function applyParameters(
   baseServices: BaseServices,
@@ -39,6 +43,8 @@ export async function applyParameters(
     if (isDataChanged) await saveSettings(database, { ageConfirmed: true, lockOffer: "finished" });
     if (isDataChanged && data !== "empty") {
       await writeDiary(database, createSampleDiary({ ...DIARY_SIZES[data], now: clock.getNow() }));
+      const exportDate = getDayStart(toDayKey(clock.getNow()), -DAYS_SINCE_EXPORT);
+      await saveSettings(database, { lastExportedAt: exportDate.toISOString() });
     }
     await cacheEntitlement(database, billing.setMembership(membership));
     await database.close();

@@ -10,6 +10,7 @@ import { useFirstRecordStart } from "../../hooks/useFirstRecordStart";
 import { useSelectDay, useSelectedDay } from "../../hooks/useSelectedDay";
 import { useToday } from "../../hooks/useToday";
 import { useI18n } from "../../i18n";
+import { BackupReminderCard } from "../backup";
 import { LockOfferCard } from "../lock";
 import { StartTimerButton, TimerBar } from "../timer";
 import { DayRecords } from "./DayRecords";
@@ -65,6 +66,7 @@ export function CalendarScreen(): ReactElement {
         }
       </QueryView>
       <LockOfferCard />
+      <BackupReminderCard />
       <MonthSheet
         isOpen={isMonthSheetOpen}
         selectedMonth={month}
