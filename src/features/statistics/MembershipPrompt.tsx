@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../../components/Button";
@@ -13,6 +13,8 @@ import { useI18n } from "../../i18n";
 import { spacing } from "../../styles/tokens";
 import { YearGrid } from "./charts/YearGrid";
 
+/** In a shorter window the picture would push the buttons under the tab bar. */
+const MIN_HEIGHT_FOR_PICTURE = 640;
 const DECORATIVE_YEAR = "2001";
 const DECORATIVE_RATINGS = [4, 5, 3, 4, 5, 2, 4, 3, 5, 4, 1];
 /** Irregular intervals, so that the dots form no visible pattern. */
@@ -37,11 +39,14 @@ interface MembershipPromptProps {
 
 export function MembershipPrompt({ kind, onShowCurrentWeek }: MembershipPromptProps): ReactElement {
   const { t } = useI18n();
+  const hasPicture = useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURE;
   return (
     <Card>
-      <View style={styles.picture}>
-        <YearGrid year={DECORATIVE_YEAR} days={createDecorativeDays()} />
-      </View>
+      {hasPicture && (
+        <View style={styles.picture}>
+          <YearGrid year={DECORATIVE_YEAR} days={createDecorativeDays()} />
+        </View>
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {t(`statistics.prompt.title.${kind}`)}

@@ -29,7 +29,8 @@ export function PeriodStatistics({
     ["statistics", period],
     (database) => getStatistics(database, period),
     {
-      placeholderData: keepPreviousData,
+      // Paging keeps the cards in place. All time takes long enough to need the skeleton.
+      placeholderData: period.kind === "all" ? undefined : keepPreviousData,
       subscribed: isFocused,
     },
   );

@@ -12,6 +12,8 @@ import { formatChartValue, joinLabelParts } from "../chartText";
 /** A longer figure is set smaller, to fit half of a narrow screen. */
 const MAX_HEADLINE_LENGTH = 6;
 const MIN_CARD_WIDTH = 110;
+/** Room for the minutes and the hours. On a narrow screen these cards take a line each. */
+const MIN_DURATION_CARD_WIDTH = 150;
 
 interface FigureCardProps {
   label: string;
@@ -20,6 +22,7 @@ interface FigureCardProps {
   detail?: string;
   /** The figure and its unit in words. Defaults to `figure`. */
   spokenValue?: string;
+  minWidth?: number;
 }
 
 function FigureCard({
@@ -28,6 +31,7 @@ function FigureCard({
   unit,
   detail,
   spokenValue = figure,
+  minWidth = MIN_CARD_WIDTH,
 }: FigureCardProps): ReactElement {
   const i18n = useI18n();
   const { fontScale } = useWindowDimensions();
@@ -37,7 +41,7 @@ function FigureCard({
       accessible
       role="group"
       aria-label={formatChartValue(i18n, { label, value })}
-      style={styles.card(MIN_CARD_WIDTH * fontScale)}
+      style={styles.card(minWidth * fontScale)}
     >
       <Text variant="label" color="textMuted">
         {label}
@@ -73,8 +77,12 @@ export function SummaryCards({ summary }: { summary: Summary }): ReactElement {
   const rating = averageRating === null ? null : formatNumber(averageRating, 1);
 
   function getDurationProps(durationMin: number): Omit<FigureCardProps, "label"> {
-    const spokenValue = t("common.minutes", { count: durationMin });
-    return { figure: formatNumber(durationMin), unit: t("common.minuteUnit"), spokenValue };
+    return {
+      figure: formatNumber(durationMin),
+      unit: t("common.minuteUnit"),
+      spokenValue: t("common.minutes", { count: durationMin }),
+      minWidth: MIN_DURATION_CARD_WIDTH,
+    };
   }
 
   return (

@@ -5,7 +5,7 @@ import { G, Rect, Text as SvgText } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { corners, fonts } from "../../../styles/tokens";
-import { getChartTheme, getSeriesColor } from "./chartTheme";
+import { AXIS_FONT_SIZE, getChartTheme, getSeriesColor, OTHER_SERIES_INDEX } from "./chartTheme";
 import { useChartWidth } from "./useChartWidth";
 
 /** chart-kit's fixed padding around a plot with empty labels. Negative margins cancel it. */
@@ -13,6 +13,7 @@ const PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
 const ROW_BAR_HEIGHT = 8;
 const COLUMN_HEIGHT = 72;
 const MIN_COLUMN_HEIGHT = 4;
+const COLUMN_RADIUS = 10;
 
 interface BarPlotProps {
   orientation: "horizontal" | "vertical";
@@ -37,7 +38,7 @@ function BarPlot({ orientation, values, maxValue, height, renderBar }: BarPlotPr
         width={width + PADDING.left + PADDING.right}
         height={height + PADDING.top + PADDING.bottom}
         theme={getChartTheme(theme)}
-        barWidthRatio={values.length > 12 ? 0.8 : 1}
+        barWidthRatio={0.92}
         formatXLabel={() => ""}
         formatYLabel={() => ""}
         showXAxisLabels={false}
@@ -96,8 +97,8 @@ export function Columns({ columns }: { columns: Column[] }): ReactElement {
           y={y}
           width={bar.width}
           height={height}
-          rx={Math.min(10, bar.width / 2, height / 2)}
-          fill={getSeriesColor(theme, isHighlighted ? 0 : Infinity)}
+          rx={Math.min(COLUMN_RADIUS, bar.width / 2, height / 2)}
+          fill={getSeriesColor(theme, isHighlighted ? 0 : OTHER_SERIES_INDEX)}
         />
         {caption !== undefined && (
           <SvgText
@@ -105,7 +106,7 @@ export function Columns({ columns }: { columns: Column[] }): ReactElement {
             y={y - 6}
             fill={isHighlighted ? theme.colors.textPrimary : theme.colors.textMuted}
             fontFamily={fonts.mono}
-            fontSize={12}
+            fontSize={AXIS_FONT_SIZE}
             textAnchor="middle"
           >
             {caption}

@@ -9,6 +9,8 @@ import { getChartTheme } from "./chartTheme";
 const SIZE = 124;
 /** chart-kit's padding around the ring. */
 const OVERHANG = 8;
+/** A longer center label is set smaller, to fit inside the ring. */
+const MAX_TITLE_LENGTH = 5;
 
 interface RingProps {
   slices: { value: number; color: string }[];
@@ -18,7 +20,11 @@ interface RingProps {
 }
 
 /** Hidden from screen readers: the legend beside it is its text equivalent. */
-export function Ring({ slices, centerLabel, background = "surface" }: RingProps): ReactElement {
+export function Ring({
+  slices,
+  centerLabel = "",
+  background = "surface",
+}: RingProps): ReactElement {
   const { theme } = useUnistyles();
   return (
     <View aria-hidden style={styles.ring}>
@@ -34,7 +40,10 @@ export function Ring({ slices, centerLabel, background = "surface" }: RingProps)
         // A separator would cut a gap into a ring of one slice.
         sliceSeparator={slices.length > 1 && { color: theme.colors[background], width: 3 }}
         centerLabel={
-          <Text variant="title" allowFontScaling={false}>
+          <Text
+            variant={centerLabel.length > MAX_TITLE_LENGTH ? "bodyStrong" : "title"}
+            allowFontScaling={false}
+          >
             {centerLabel}
           </Text>
         }
