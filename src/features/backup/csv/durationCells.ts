@@ -49,7 +49,8 @@ function parseUnitDuration(text: string): number {
 /** Parses "30", "30 min", "1h 30m", "1.5 h", "0:45" or "1:30:00" as minutes, or gives `NaN`. */
 export function parseDuration(cell: string, unitMin: number, format: DurationFormat): number {
   if (cell.length > MAX_DURATION_CELL_LENGTH) return Number.NaN;
-  const text = foldForSearch(cell).replace(/\s/g, "");
+  // A space between two digits stays, so that "1 30" is not read as 130.
+  const text = foldForSearch(cell).replace(/\s+(?![\s\d])|(?<![\s\d])\s+/g, "");
   const amount = parseDecimal(text);
   if (Number.isNaN(amount)) {
     return roundMinutes(parseClockDuration(text, format) ?? parseUnitDuration(text));

@@ -39,8 +39,8 @@ export const backup = {
   reminder: {
     title: "Time for a backup?",
     description: {
-      one: "%{count} record is on this phone and nowhere else.",
-      other: "%{count} records are on this phone and nowhere else.",
+      one: "%{count} record hasn’t been exported from this phone yet.",
+      other: "%{count} records haven’t been exported from this phone yet.",
     },
     action: "Back up",
     dismiss: "Later",
@@ -64,7 +64,7 @@ export const backup = {
     writing: "Adding to your diary",
     doneTitle: { one: "%{count} record added", other: "%{count} records added" },
     doneListsTitle: "Your lists are up to date",
-    doneMessage: "Everything that was already in your diary is as you left it.",
+    doneMessage: "Nothing else in your diary was changed.",
   },
   fileErrors: {
     title: "This file can’t be imported",
