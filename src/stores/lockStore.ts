@@ -161,19 +161,23 @@ export function createLockStore(services: LockServices, settingsStore: SettingsS
     return isCorrect;
   }
 
-  async function checkBiometrics(prompt: AuthenticationPrompt): Promise<boolean> {
+  /** Resolves with whether biometrics may unlock. A changed enrollment turns them off. */
+  async function checkEnrollment(): Promise<boolean> {
     const { biometricsEnabled, enrollmentToken } = getSettings();
     if (!biometricsEnabled || enrollmentToken === null) return false;
-    if (await biometrics.hasEnrollmentChanged(enrollmentToken)) {
+    const hasChanged = await biometrics.hasEnrollmentChanged(enrollmentToken).catch(() => null);
+    if (hasChanged) {
       setState({ hasEnrollmentChanged: true });
       await tryUpdateSettings(BIOMETRICS_OFF);
-      return false;
     }
-    return biometrics.authenticate(prompt);
+    return hasChanged === false;
   }
 
-  async function refreshBiometricKind(): Promise<void> {
-    setState({ biometricKind: await biometrics.getKind().catch(() => null) });
+  async function refreshBiometrics(): Promise<void> {
+    const biometricKind = await biometrics.getKind().catch(() => null);
+    setState({ biometricKind });
+    // Without an enrollment there is no prompt, and so no check that would notice its removal.
+    if (biometricKind === null) await checkEnrollment();
   }
 
   const actions: LockActions = {
@@ -183,7 +187,7 @@ export function createLockStore(services: LockServices, settingsStore: SettingsS
         setState({ attempts: createAttempts(attempts.failedAttempts, readClock()) });
         await tryUpdateSettings(getState().attempts);
       }
-      await refreshBiometricKind();
+      await refreshBiometrics();
       if (!getSettings().lockEnabled) return;
       try {
         const secret = await readPasscodeSecret(services);
@@ -196,7 +200,7 @@ export function createLockStore(services: LockServices, settingsStore: SettingsS
       if (lifecycle === "background") backgroundCount += 1;
       const policy = getSettings();
       dispatchEvent({ type: "lifecycleChanged", lifecycle, policy, time: readClock() });
-      if (lifecycle === "active") void refreshBiometricKind();
+      if (lifecycle === "active") void refreshBiometrics();
     },
     async runWithSuspension(task) {
       dispatchEvent({ type: "suspensionStarted", time: readClock() });
@@ -224,7 +228,7 @@ export function createLockStore(services: LockServices, settingsStore: SettingsS
     async submitBiometrics(prompt) {
       if (isBiometricPromptOpen || !getSecretForAttempt()) return;
       isBiometricPromptOpen = true;
-      const isAccepted = await checkBiometrics(prompt).catch(() => false);
+      const isAccepted = (await checkEnrollment()) && (await biometrics.authenticate(prompt));
       isBiometricPromptOpen = false;
       if (!isAccepted) return;
       acceptCredential();

@@ -40,3 +40,30 @@ export async function setLifecycle(services: TestServices, state: LifecycleState
   act(() => services.appLifecycle.setState(state));
   await advanceTime();
 }
+
+/** Sends the app to the background for `durationMs`, then makes it active again. */
+export async function leaveAndReturn(services: TestServices, durationMs = 1000): Promise<void> {
+  await setLifecycle(services, "background");
+  await advanceTime(durationMs);
+  await setLifecycle(services, "active");
+}
+
+export async function enterWrongPasscodes(count: number): Promise<void> {
+  for (let attempt = 0; attempt < count; attempt += 1) await enterPasscode("0000");
+}
+
+export function expectLocked(): void {
+  expect(screen.getByRole("heading", { name: "Enter passcode" })).toBeOnTheScreen();
+  expect(screen.queryByRole("tab", { name: "Calendar" })).toBeNull();
+}
+
+/** Asserts that a tab screen is showing. */
+export function expectUnlocked(): void {
+  expect(screen.getByRole("tab", { name: "Calendar" })).toBeOnTheScreen();
+}
+
+/** Makes every write of the running app fail as on a full disk. */
+export function fillDisk(services: TestServices): void {
+  const error = new Error("database or disk is full");
+  jest.spyOn(services.databaseStorage.getConnection(), "run").mockRejectedValue(error);
+}

@@ -36,8 +36,7 @@ export const lock = {
     },
     unlockPrompt: "Unlock Linen",
     usePasscode: "Use passcode",
-    changed:
-      "The fingerprints or faces saved on this phone changed, so Linen stopped using them. Enter your passcode.",
+    changed: "The fingerprints or faces on this phone changed, so Linen stopped using them.",
     notRecognized: "You weren’t recognized, so this stays off. You can try again.",
   },
   forgot: {
@@ -47,7 +46,7 @@ export const lock = {
     biometricsHint:
       "You can still unlock without the passcode. Do that first, and make a backup in Settings.",
     ownerPrompt: "Confirm that this is your phone",
-    ownerFailed: "Deleting needs this phone’s own screen lock. Nothing was deleted.",
+    ownerFailed: "To delete all data, first confirm that this is your phone. Nothing was deleted.",
   },
   deletion: {
     action: "Delete all data",
@@ -56,7 +55,7 @@ export const lock = {
       "Every record, list and setting in Linen will be erased from this phone, along with the passcode. Backups that you saved elsewhere stay, and a membership isn’t cancelled.",
     finalTitle: "This can’t be undone",
     finalMessage: "Linen keeps no other copy. Without a backup, nothing can be brought back.",
-    acknowledgement: "I understand that everything will be gone",
+    acknowledgement: "I understand that it’s permanent",
     confirm: "Delete everything",
   },
   setup: {
@@ -67,7 +66,7 @@ export const lock = {
     chooseHint:
       "It can’t be recovered. If you forget it, the only way back in is to delete all data.",
     confirmTitle: "Enter it again",
-    confirmHint: "Type the same passcode once more to confirm it.",
+    confirmHint: "Type the same passcode once more, to be sure that you have it right.",
     startOver: "Start over",
     mismatch: "The passcodes didn’t match. Choose one and enter it twice.",
     lengthLabel: "Passcode length",
