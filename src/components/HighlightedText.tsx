@@ -14,7 +14,7 @@ interface HighlightedTextProps {
 export function HighlightedText({ text, searchTerm }: HighlightedTextProps): ReactNode {
   return splitByMatches(text, searchTerm).map((segment, index) =>
     segment.isMatch ? (
-      <NativeText key={index} testID="search-match" style={styles.match}>
+      <NativeText key={index} testID="searchMatch" style={styles.match}>
         {segment.text}
       </NativeText>
     ) : (

@@ -43,7 +43,7 @@ export function RecordList({ result, bottomPadding, onEndReached }: RecordListPr
           <RecordCard
             record={row.record}
             searchTerm={result.criteria.searchTerm}
-            onPress={() => router.push(`/record/${row.record.id}`)}
+            onPress={() => router.navigate(`/record/${row.record.id}`)}
           />
         )}
       </View>
@@ -53,7 +53,7 @@ export function RecordList({ result, bottomPadding, onEndReached }: RecordListPr
   return (
     <FlashList
       ref={listRef}
-      testID="history-list"
+      testID="historyList"
       data={groupRecordsByDay(result.records)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
