@@ -18,6 +18,13 @@ const WIDE_WINDOW_WIDTH = 760;
 // react-native-safe-area-context measures the padding of this element.
 const PHONE_INSETS_CSS = `div[style*="safe-area-inset"] { padding: 47px 0 34px !important; }`;
 
+// On a phone a covered screen keeps its layout. The browser's stack sets `display: none`, which
+// makes FlashList measure its rows as empty and lose the scroll position.
+const COVERED_SCREEN_CSS = `div[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}`;
+
 function getRequestedParameters(): PreviewParameters {
   const searchParameters = new URLSearchParams(location.search);
   const hasParameter = PARAMETER_NAMES.some((name) => searchParameters.has(name));
@@ -31,6 +38,7 @@ function PhoneSizedApp(): ReactElement {
   return (
     <>
       <style>{PHONE_INSETS_CSS}</style>
+      <style>{COVERED_SCREEN_CSS}</style>
       <PreparedApp servicesPromise={servicesPromise} />
     </>
   );
