@@ -8,7 +8,7 @@ const ZERO_WIDTH_JOINER = "\u200d";
 /** The longest sequences that Unicode recommends, families and kisses, join four pictographs. */
 const MAX_PICTOGRAPH_COUNT = 4;
 
-/** Follows the emoji grammar of Unicode Technical Standard 51, because Hermes has no `Intl.Segmenter`. */
+/** Follows the emoji grammar of Unicode Technical Standard 51, because Hermes has no grapheme segmenter. */
 export function isSingleEmoji(text: string): boolean {
   if ([FLAG, SUBDIVISION_FLAG, KEYCAP].some((pattern) => pattern.test(text))) return true;
   const parts = text.split(ZERO_WIDTH_JOINER);

@@ -20,7 +20,9 @@ const COLOR_NAME_KEYS = {
   "#bf6aa5": "pink",
 } as const satisfies Record<(typeof LIST_ITEM_COLORS)[number], string>;
 
-/** Where eight touch targets do not fit on one line, they wrap into two equal lines. */
+const SWATCH_SIZE = 40;
+
+/** Where eight swatches do not fit on one line, they wrap into two equal lines. */
 const COLOR_GROUPS = [LIST_ITEM_COLORS.slice(0, 4), LIST_ITEM_COLORS.slice(4)];
 
 interface ColorPickerProps {
@@ -41,10 +43,11 @@ export function ColorPicker({ selectedColor, onSelect }: ColorPickerProps): Reac
                 role="radio"
                 aria-label={t(`lists.colorNames.${COLOR_NAME_KEYS[color]}`)}
                 aria-checked={color === selectedColor}
+                hitSlop={(sizes.touchTarget - SWATCH_SIZE) / 2}
                 onPress={() => onSelect(color)}
                 style={[styles.swatch, color === selectedColor && styles.selected]}
               >
-                <ColorDot color={color} size={32} />
+                <ColorDot color={color} size={30} />
               </Touchable>
             ))}
           </View>
@@ -62,9 +65,9 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     borderColor: "transparent",
     borderWidth: 2,
-    height: sizes.touchTarget,
+    height: SWATCH_SIZE,
     justifyContent: "center",
-    width: sizes.touchTarget,
+    width: SWATCH_SIZE,
   },
   selected: { borderColor: theme.colors.primary },
 }));

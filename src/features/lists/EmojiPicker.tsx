@@ -1,11 +1,10 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "../../components/IconButton";
 import { Section } from "../../components/Section";
 import { Text } from "../../components/Text";
-import { TextField } from "../../components/TextField";
 import { Touchable } from "../../components/Touchable";
 import type { ListKind } from "../../domain/listItem";
 import { useI18n } from "../../i18n";
@@ -21,25 +20,22 @@ const SUGGESTED_EMOJI: Record<ListKind, string[]> = {
 
 interface EmojiPickerProps {
   kind: ListKind;
-  /** As typed, and empty for none. */
-  emoji: string;
-  isValid: boolean;
-  onChange: (emoji: string) => void;
+  selectedEmoji: string | null;
+  /** Receives an empty string when the selected emoji is tapped again. */
+  onSelect: (emoji: string) => void;
+  onRequestOther: () => void;
 }
 
-/** Offers a few emoji, which toggle, and a field for any other. */
-export function EmojiPicker({ kind, emoji, isValid, onChange }: EmojiPickerProps): ReactElement {
+export function EmojiPicker({
+  kind,
+  selectedEmoji,
+  onSelect,
+  onRequestOther,
+}: EmojiPickerProps): ReactElement {
   const { t } = useI18n();
-  /** The text that the field opened with, or `null` while it is hidden. */
-  const [initialText, setInitialText] = useState(isValid ? null : emoji);
   const suggestions = SUGGESTED_EMOJI[kind];
-  const isCustom = isValid && emoji !== "" && !suggestions.includes(emoji);
-  const choices = isCustom ? [...suggestions.slice(0, -1), emoji] : suggestions;
-
-  function toggleEmoji(choice: string): void {
-    setInitialText(null);
-    onChange(choice === emoji ? "" : choice);
-  }
+  const isCustom = selectedEmoji !== null && !suggestions.includes(selectedEmoji);
+  const choices = isCustom ? [...suggestions.slice(0, -1), selectedEmoji] : suggestions;
 
   return (
     <Section title={t("lists.emoji")}>
@@ -49,31 +45,17 @@ export function EmojiPicker({ kind, emoji, isValid, onChange }: EmojiPickerProps
             key={choice}
             role="checkbox"
             aria-label={choice}
-            aria-checked={choice === emoji}
-            onPress={() => toggleEmoji(choice)}
-            style={[styles.choice, choice === emoji && styles.selected]}
+            aria-checked={choice === selectedEmoji}
+            onPress={() => onSelect(choice === selectedEmoji ? "" : choice)}
+            style={[styles.choice, choice === selectedEmoji && styles.selected]}
           >
             <Text variant="title" allowFontScaling={false}>
               {choice}
             </Text>
           </Touchable>
         ))}
-        <IconButton
-          icon="face-smile"
-          label={t("lists.otherEmoji")}
-          onPress={() => setInitialText(initialText ?? "")}
-        />
+        <IconButton icon="face-smile" label={t("lists.otherEmoji")} onPress={onRequestOther} />
       </View>
-      {initialText !== null && (
-        <TextField
-          label={t("lists.emojiField")}
-          autoFocus
-          enterKeyHint="done"
-          defaultValue={initialText}
-          error={isValid ? undefined : t("lists.invalidEmoji")}
-          onChangeText={(text) => onChange(text.trim())}
-        />
-      )}
     </Section>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../../components/Button";
 import { WriteError } from "../../components/FieldError";
+import { TextField } from "../../components/TextField";
 import { useI18n } from "../../i18n";
 import { spacing } from "../../styles/tokens";
 import { ColorPicker } from "./ColorPicker";
@@ -15,16 +16,35 @@ export function ItemForm({ editor }: { editor: ItemEditor }): ReactElement {
   const { t } = useI18n();
   const { kind, storedItem, draft, validation, updateDraft, saveDraft } = editor;
   const isArchived = storedItem?.archived ?? false;
+  const { isEmojiValid } = validation;
+  /** The text that the emoji field opened with, or `null` while it is hidden. */
+  const [initialEmojiText, setInitialEmojiText] = useState(isEmojiValid ? null : draft.emoji);
+
+  function selectEmoji(emoji: string): void {
+    setInitialEmojiText(null);
+    updateDraft({ emoji });
+  }
 
   return (
     <>
       <NameField editor={editor} onSubmit={() => saveDraft(isArchived)} />
+      {/* Above the pickers, where the keyboard cannot cover it on a small phone. */}
+      {initialEmojiText !== null && (
+        <TextField
+          label={t("lists.emojiField")}
+          autoFocus
+          enterKeyHint="done"
+          defaultValue={initialEmojiText}
+          error={isEmojiValid ? undefined : t("lists.invalidEmoji")}
+          onChangeText={(text) => updateDraft({ emoji: text.trim() })}
+        />
+      )}
       <ColorPicker selectedColor={draft.color} onSelect={(color) => updateDraft({ color })} />
       <EmojiPicker
         kind={kind}
-        emoji={draft.emoji}
-        isValid={validation.isEmojiValid}
-        onChange={(emoji) => updateDraft({ emoji })}
+        selectedEmoji={validation.emoji}
+        onSelect={selectEmoji}
+        onRequestOther={() => setInitialEmojiText(initialEmojiText ?? "")}
       />
       <View style={styles.actions}>
         <WriteError error={editor.writeError} />

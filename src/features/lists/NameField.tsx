@@ -22,12 +22,11 @@ export function NameField({ editor, onSubmit }: NameFieldProps): ReactElement {
   const { storedItem, draft, validation, hasSubmitted } = editor;
   // Uncontrolled, because the draft reaches a sheet through a portal, a render after the keystroke.
   const [initialName] = useState(draft.name);
-  const { name } = validation;
+  const { name, emoji } = validation;
   const nameError = getNameError(t, name);
   const existingItem = name.status === "duplicate" ? name.existingItem : null;
   const isErrorShown = name.status === "tooLong" || (hasSubmitted && !existingItem?.archived);
   const isRenamed = name.status === "valid" && name.name !== storedItem?.name;
-  const emoji = (validation.isEmojiValid && draft.emoji) || null;
 
   return (
     <>

@@ -17,6 +17,8 @@ export type ItemValues = Pick<ItemLabel, "name" | "color" | "emoji">;
 
 export interface ItemValidation {
   name: NameValidation<ListItem>;
+  /** `null` when the typed emoji is empty or invalid. */
+  emoji: string | null;
   isEmojiValid: boolean;
   /** `null` unless every field is valid. */
   values: ItemValues | null;
@@ -32,10 +34,9 @@ export function validateItemDraft(
   otherItems: readonly ListItem[],
 ): ItemValidation {
   const name = validateName(draft.name, otherItems);
-  const isEmojiValid = draft.emoji === "" || isSingleEmoji(draft.emoji);
+  const emoji = isSingleEmoji(draft.emoji) ? draft.emoji : null;
+  const isEmojiValid = emoji !== null || draft.emoji === "";
   const values =
-    name.status === "valid" && isEmojiValid
-      ? { name: name.name, color: draft.color, emoji: draft.emoji || null }
-      : null;
-  return { name, isEmojiValid, values };
+    name.status === "valid" && isEmojiValid ? { name: name.name, color: draft.color, emoji } : null;
+  return { name, emoji, isEmojiValid, values };
 }

@@ -29,7 +29,9 @@ describe("splitByMatches", () => {
 
   const textArbitrary = fc.string({
     unit: fc.oneof(
-      fc.constantFrom(..."aeÉßİıΣςﬁйｶﾞかが한ㅎㅏㄴㄳ👩🏽 \n\u0301\u200d\u3099\u1112\u1161\u11ab"),
+      fc.constantFrom(
+        ...Array.from("aeÉßİıΣςﬁйｶﾞかが한ㅎㅏㄴㄳ👩🏽 \n\u0301\u200d\u3099\u1112\u1161\u11ab"),
+      ),
       fc.string({ unit: "grapheme", minLength: 1, maxLength: 1 }),
     ),
     minLength: 1,
