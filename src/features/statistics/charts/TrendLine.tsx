@@ -71,7 +71,7 @@ export function TrendLine({ title, points, seriesIndex }: TrendLineProps): React
           y,
           color: border,
           strokeWidth: 1,
-          strokeDasharray: y === 0 ? [] : [2, 4],
+          strokeDasharray: y === 0 ? undefined : [2, 4],
         }))}
         selectedIndex={selection?.index}
         interaction={{ mode: "tap", selectionPersistence: "none", onSelect: toggleSelection }}
