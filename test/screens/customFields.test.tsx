@@ -44,7 +44,7 @@ describe("managing fields", () => {
     await pressControl("Number", "radio");
     await pressControl("Save");
     expect(
-      screen.getByRole("button", { name: "Glasses of wine, 0 records, Number" }),
+      screen.getByRole("button", { name: "Glasses of wine, Number · 0 records" }),
     ).toBeOnTheScreen();
   });
 
@@ -94,7 +94,7 @@ describe("managing fields", () => {
     await pressControl(/^Sleep/);
     await typeText("Name", "sleep");
     await pressControl("Save");
-    expect(screen.getByRole("button", { name: "sleep, 1 record, Number" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "sleep, Number · 1 record" })).toBeOnTheScreen();
   });
 
   test("says how many records lose a value before deleting", async () => {

@@ -1,9 +1,10 @@
-import { act, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { PURCHASE_DELAY_MS } from "../../dev/fakes/billing";
 import { type HealthMode, SLOW_READ_DELAY_MS } from "../../dev/fakes/health";
 import { getLatestRecords } from "../../src/db/repositories/records";
 import type { DiaryRecord } from "../../src/domain/record";
+import { renderUnlockedApp, setLifecycle } from "../support/lock";
 import {
   advanceTime,
   getAppDatabase,
@@ -117,6 +118,20 @@ describe("Import from Health", () => {
     expect(getBodyValues()).toEqual(["", "", ""]);
   });
 
+  test("keeps the app unlocked while the permission dialog is open", async () => {
+    const settings = { lockAfterSeconds: 0 } as const;
+    const services = await renderUnlockedApp({
+      url: "/record/new",
+      membership: "active",
+      settings,
+    });
+    jest.spyOn(services.health, "requestRead").mockReturnValue(new Promise(() => undefined));
+    await pressControl("Import from Health");
+    await setLifecycle(services, "background");
+    await setLifecycle(services, "active");
+    expect(screen.getByRole("button", { name: "Import from Health" })).toBeBusy();
+  });
+
   test("asks for a valid duration first", async () => {
     await openEditor("samples");
     await typeText("Duration", "");
@@ -168,10 +183,9 @@ describe("Health in Settings", () => {
   });
 
   test("reads the permission again on foreground", async () => {
-    const { health, appLifecycle } = await renderApp({ url: "/health" });
-    jest.spyOn(health, "getPermission").mockResolvedValue("granted");
-    act(() => appLifecycle.setState("active"));
-    await advanceTime();
+    const services = await renderApp({ url: "/health" });
+    jest.spyOn(services.health, "getPermission").mockResolvedValue("granted");
+    await setLifecycle(services, "active");
     expect(screen.getByText("Health access is allowed")).toBeOnTheScreen();
   });
 

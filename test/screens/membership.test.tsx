@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { APPROVAL_DELAY_MS, PURCHASE_DELAY_MS } from "../../dev/fakes/billing";
 import { waitForDelay } from "../../dev/fakes/delay";
 import { getCachedEntitlement } from "../../src/db/repositories/entitlement";
+import { renderUnlockedApp, setLifecycle } from "../support/lock";
 import {
   advanceTime,
   type AppOptions,
@@ -31,10 +32,9 @@ async function buySelectedOffer(): Promise<void> {
   await advanceTime(PURCHASE_DELAY_MS);
 }
 
-async function returnToForeground({ appLifecycle }: TestServices): Promise<void> {
-  act(() => appLifecycle.setState("background"));
-  act(() => appLifecycle.setState("active"));
-  await advanceTime();
+async function returnToForeground(services: TestServices): Promise<void> {
+  await setLifecycle(services, "background");
+  await setLifecycle(services, "active");
 }
 
 function expectButton(name: string | RegExp): void {
@@ -203,7 +203,34 @@ describe("restoring", () => {
   });
 });
 
+test.each([
+  ["buy", /^Buy/],
+  ["restore", /^Restore/],
+] as const)("the app stays unlocked while %s shows a store dialog", async (method, name) => {
+  const services = await renderUnlockedApp({
+    url: "/membership",
+    settings: { lockAfterSeconds: 0 },
+  });
+  jest.spyOn(services.billing, method).mockImplementation(createUnsettledPromise);
+  await pressControl(name);
+  await returnToForeground(services);
+  expect(screen.getByRole("button", { name })).toBeBusy();
+});
+
 describe("an active membership", () => {
+  test("outlives Delete all data", async () => {
+    const services = await renderApp({ url: "/settings", membership: "active" });
+    await pressControl("Delete all data");
+    await pressControl("Continue");
+    await pressControl("I understand that everything will be gone", "checkbox");
+    await pressControl("Delete everything");
+    await pressControl("I am 18 or older", "checkbox");
+    await pressControl("Continue");
+    await pressControl("Skip");
+    await restartApp(services, "/settings");
+    expectButton(ACTIVE_BANNER);
+  });
+
   test("opens the store's subscription management", async () => {
     const { billing } = await openMembership({ membership: "active" });
     const openManagement = jest.spyOn(billing, "openSubscriptionManagement");

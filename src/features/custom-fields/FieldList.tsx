@@ -27,8 +27,10 @@ export function FieldList({ fields, onSelect }: FieldListProps): ReactElement {
           key={field.id}
           leading={<IconBadge icon={TYPE_ICONS[field.type]} size={40} />}
           label={field.label}
-          description={t("common.recordCount", { count: field.recordCount })}
-          value={t(`customFields.types.${field.type}`)}
+          description={[
+            t(`customFields.types.${field.type}`),
+            t("common.recordCount", { count: field.recordCount }),
+          ].join(" · ")}
           onPress={() => onSelect(field)}
         />
       ))}

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../../components/Button";
 import { useI18n } from "../../i18n";
+import { spacing } from "../../styles/tokens";
 import { LegalSheet } from "../legal";
 
 const DOCUMENTS = ["terms", "privacy"] as const;
@@ -37,5 +38,10 @@ export function MembershipLinks({ children }: { children?: ReactNode }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    marginHorizontal: -spacing.md,
+  },
 });

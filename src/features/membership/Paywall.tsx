@@ -1,21 +1,22 @@
-import { useQuery } from "@tanstack/react-query";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import type { MembershipPlan } from "../../domain/membership";
-import { useServices } from "../../hooks/useServices";
 import { useI18n } from "../../i18n";
 import { ExtraList } from "./ExtraList";
 import { MembershipHeader } from "./MembershipHeader";
 import { MembershipLinks } from "./MembershipLinks";
 import { OfferList } from "./OfferList";
-import { OffersUnavailable } from "./OffersUnavailable";
 import { PurchaseMessage } from "./PurchaseMessage";
-import { applyStoreTimeout } from "./storeTimeout";
+import { useOfferSelection } from "./useOfferSelection";
 import { usePurchase } from "./usePurchase";
+
+/** Below this window height the offers come first, so that Buy never shows without them. */
+const MIN_FULL_LAYOUT_HEIGHT = 780;
 
 interface PaywallProps {
   isLapsed?: boolean;
@@ -26,24 +27,31 @@ interface PaywallProps {
 }
 
 export function Paywall(props: PaywallProps): ReactElement {
-  const { isLapsed, currentPlan, onClose, onConfirmed } = props;
+  const { isLapsed, currentPlan = null, onClose, onConfirmed } = props;
   const { t } = useI18n();
-  const { billing } = useServices();
+  const { height, fontScale } = useWindowDimensions();
   const { status, buyProduct, restorePurchases } = usePurchase();
-  const offersQuery = useQuery({
-    queryKey: ["offers"],
-    queryFn: () => applyStoreTimeout(billing.getOffers()),
-    staleTime: "static",
-    gcTime: 0,
-  });
-  const [selectedPlan, setSelectedPlan] = useState<MembershipPlan | null>(null);
-  const offers = offersQuery.data?.filter(({ plan }) => plan !== currentPlan);
-  const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
+  const selection = useOfferSelection(currentPlan);
+  const offer = selection.selectedOffer;
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
 
   useEffect(() => {
     if (status === "confirmed") onConfirmed?.();
   }, [status, onConfirmed]);
 
+  const extras = currentPlan === null && <ExtraList />;
+  const links = (
+    <MembershipLinks>
+      <Button
+        size="small"
+        variant="text"
+        label={t("membership.restore")}
+        isBusy={status === "restoring"}
+        isDisabled={status === "buying"}
+        onPress={() => void restorePurchases()}
+      />
+    </MembershipLinks>
+  );
   const footer = (
     <>
       <PurchaseMessage status={status} />
@@ -55,16 +63,7 @@ export function Paywall(props: PaywallProps): ReactElement {
           onPress={() => void buyProduct(offer.productId)}
         />
       )}
-      <MembershipLinks>
-        <Button
-          size="small"
-          variant="text"
-          label={t("membership.restore")}
-          isBusy={status === "restoring"}
-          isDisabled={status === "buying"}
-          onPress={() => void restorePurchases()}
-        />
-      </MembershipLinks>
+      {!isCompact && links}
     </>
   );
 
@@ -74,25 +73,13 @@ export function Paywall(props: PaywallProps): ReactElement {
         {t(currentPlan ? "membership.active.changePlan" : "membership.title")}
       </Text>
       {isLapsed && <Notice message={t("membership.lapsed")} />}
-      {!currentPlan && <ExtraList />}
-      {offersQuery.isError ? (
-        <OffersUnavailable onRetry={() => void offersQuery.refetch()} />
-      ) : (
-        <OfferList
-          offers={offers}
-          selectedOffer={offer}
-          isDisabled={status === "buying"}
-          onSelect={({ plan }) => setSelectedPlan(plan)}
-        />
-      )}
-      {offer && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t(`membership.plans.${offer.plan}.terms`, { price: offer.price })}
-        </Text>
-      )}
+      {!isCompact && extras}
+      <OfferList selection={selection} isDisabled={status === "buying"} />
       {currentPlan && offer?.plan === "lifetime" && (
         <Notice message={t("membership.active.subscriptionContinues")} />
       )}
+      {isCompact && extras}
+      {isCompact && links}
     </Screen>
   );
 }

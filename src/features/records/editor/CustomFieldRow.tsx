@@ -15,7 +15,6 @@ import {
 } from "../../../domain/customField";
 import { useI18n } from "../../../i18n";
 import { sizes, spacing } from "../../../styles/tokens";
-import { FieldHeading } from "./FieldHeading";
 
 interface CustomInputProps {
   field: CustomField;
@@ -28,8 +27,15 @@ interface CustomInputProps {
 function BoolInput({ field, text, onChange }: CustomInputProps): ReactElement {
   const { t } = useI18n();
   return (
-    <View style={styles.controls}>
-      {text === "" && <Text color="textMuted">{t("editor.notSet")}</Text>}
+    <View style={styles.line}>
+      <View style={styles.boolLabel}>
+        <Text>{field.label}</Text>
+        {text === "" && (
+          <Text variant="caption" color="textMuted">
+            {t("editor.notSet")}
+          </Text>
+        )}
+      </View>
       <ChipRow role="radiogroup" aria-label={field.label}>
         {["true", "false"].map((value) => (
           <Chip
@@ -50,7 +56,8 @@ function TypedInput({ field, text, onChange }: CustomInputProps): ReactElement {
   const { t } = useI18n();
   const isNumber = field.type === "number";
   return (
-    <View style={[styles.controls, styles.typedControls]}>
+    <View style={styles.line}>
+      <Text>{field.label}</Text>
       <PrivateTextInput
         aria-label={field.label}
         placeholder={t("editor.notSet")}
@@ -76,13 +83,11 @@ interface CustomFieldRowProps extends CustomInputProps {
 
 export function CustomFieldRow({ error, ...inputProps }: CustomFieldRowProps): ReactElement {
   const { t, decimalSeparator } = useI18n();
-  const { label, type } = inputProps.field;
+  const { type } = inputProps.field;
   const example = formatCustomValue("number", "2.5", decimalSeparator);
   return (
     <View style={styles.row}>
-      <FieldHeading label={label}>
-        {type === "bool" ? <BoolInput {...inputProps} /> : <TypedInput {...inputProps} />}
-      </FieldHeading>
+      {type === "bool" ? <BoolInput {...inputProps} /> : <TypedInput {...inputProps} />}
       {error === "notNumber" && <FieldError message={t("editor.errors.notNumber", { example })} />}
       {error === "tooLong" && (
         <FieldError message={t("editor.errors.textTooLong", { max: MAX_CUSTOM_TEXT_LENGTH })} />
@@ -91,21 +96,18 @@ export function CustomFieldRow({ error, ...inputProps }: CustomFieldRowProps): R
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   row: {
     borderTopColor: theme.colors.surfaceMuted,
     borderTopWidth: 1,
     paddingVertical: spacing.sm,
   },
-  controls: {
+  line: {
     alignItems: "center",
     flexDirection: "row",
-    flexGrow: 1,
-    flexShrink: 1,
     gap: spacing.md,
-    justifyContent: "flex-end",
     minHeight: sizes.touchTarget,
   },
-  typedControls: { flexBasis: 120 * runtime.fontScale },
-  input: { alignSelf: "stretch", flex: 1, marginLeft: spacing.sm, textAlign: "right" },
+  boolLabel: { flex: 1 },
+  input: { alignSelf: "stretch", flex: 1, minWidth: "35%", textAlign: "right" },
 }));
