@@ -22,6 +22,11 @@ describe("a file is refused", () => {
   test.each([
     ["when it is empty", "", "empty"],
     ["when it is truncated", EXPORT_BYTES.subarray(0, 300), "damaged"],
+    [
+      "when it is truncated inside a character",
+      EXPORT_BYTES.subarray(0, EXPORT_BYTES.indexOf("🌙") + 1),
+      "damaged",
+    ],
     ["when it is another app's JSON", '{"entries":[]}', "foreign"],
     ["when it is a JSON array", '[{"date":"2025-03-04"}]', "foreign"],
     ["when it is other binary data", randomBytes(5000), "foreign"],

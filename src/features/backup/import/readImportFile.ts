@@ -26,7 +26,8 @@ function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
-    throw new FileError("notUtf8");
+    // A JSON export that fails here was cut in the middle of a character.
+    throw new FileError(bytes[0] === "{".charCodeAt(0) ? "damaged" : "notUtf8");
   }
 }
 

@@ -61,7 +61,7 @@ export const recordSchema = v.object({
   // No upper limit: a start looks future when this phone's clock is behind. The lower limit allows
   // for the first day of the earliest year in every time zone.
   startAt: v.pipe(instantSchema, v.minValue(`${EARLIEST_START_YEAR - 1}-12-31`)),
-  timeZone: v.pipe(v.string(), v.regex(/^[\w+\-:/]{1,64}$/)),
+  timeZone: v.pipe(v.string(), v.maxLength(64)),
   durationMin: v.number(),
   locationId: v.nullable(v.string()),
   protection: v.picklist(PROTECTION_METHODS),
