@@ -38,6 +38,7 @@ const styles = StyleSheet.create((theme) => ({
     ...typography[variant],
     color: theme.colors[color],
     flexShrink: 1,
+    minWidth: 0,
     textAlign,
   }),
 }));
