@@ -38,10 +38,11 @@ function parseDecimal(text: string, decimalSeparator: string): CustomValueResult
   const value = text.normalize("NFKC").replace("−", "-").replace(decimalSeparator, ".");
   // In a decimal-comma locale "1.200" may mean 1200, so that spelling is refused, not guessed.
   const isAmbiguous = decimalSeparator !== "." && /^-?[1-9]\d{0,2}\.\d{3}$/.test(text);
-  const digitCount = value.replace(/\D/g, "").length;
+  const storedValue = value.replace(/^(-?)\./, "$10.").replace(/\.$/, "");
+  const digitCount = storedValue.replace(/\D/g, "").length;
   const isValid = /^-?(\d+\.?\d*|\.\d+)$/.test(value) && digitCount <= MAX_CUSTOM_NUMBER_DIGITS;
   return isValid && !isAmbiguous
-    ? { status: "valid", value: value.replace(/^(-?)\./, "$10.").replace(/\.$/, "") }
+    ? { status: "valid", value: storedValue }
     : { status: "invalid", error: "notNumber" };
 }
 
