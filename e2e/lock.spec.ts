@@ -124,7 +124,7 @@ test("an open sheet keeps its typed text behind the lock", async ({ page }) => {
   await openWithLock(page);
   await pressControl(page, "Add record");
   await pressControl(page, "Add partner");
-  await typeText(page, "Find or add", "Alex");
+  await typeText(page, "Name", "Alex");
   await leaveAndReturn(page);
   // The sheet library unmounts a closed sheet's content once it has settled.
   await page.clock.runFor(2000);
