@@ -1,0 +1,46 @@
+import type { Messages } from "../../messages";
+
+export const lists: Messages["lists"] = {
+  editItem: {
+    partner: "编辑伴侣",
+    place: "编辑地点",
+    clothing: "编辑服装",
+    prop: "编辑道具",
+    pose: "编辑姿势",
+  },
+  emptyTitle: {
+    partner: "尚未添加伴侣",
+    place: "尚未添加地点",
+    clothing: "尚未添加服装",
+    prop: "尚未添加道具",
+    pose: "尚未添加姿势",
+  },
+  emptyMessage: "在这里添加的内容，写记录时轻点一下即可选用。",
+  addFirst: "添加第一项",
+  color: "颜色",
+  colorNames: {
+    rose: "玫红色",
+    orange: "橙色",
+    gold: "金色",
+    green: "绿色",
+    teal: "青色",
+    blue: "蓝色",
+    violet: "紫色",
+    pink: "粉色",
+  },
+  emoji: "表情符号",
+  otherEmoji: "其他表情符号",
+  emojiField: "键盘上的任意表情符号",
+  invalidEmoji: "请输入一个表情符号，或留空。",
+  renameHint: { other: "新名称也会显示在用到它的 %{count} 条记录中。" },
+  archive: "归档",
+  unarchiveNamed: "取消归档“%{name}”",
+  rename: "重命名",
+  deleteTitle: "要删除“%{name}”吗？",
+  deleteMessage: "没有记录用到此项。此操作无法撤销。",
+  inUseTitle: { other: "“%{name}”出现在 %{count} 条记录中" },
+  inUseMessage:
+    "仍有记录用到此项，因此无法删除。归档后，它会保留在旧记录中，写新记录时则不再显示。",
+  inUseArchivedMessage: "仍有记录用到此项，因此无法删除。它已归档，写新记录时不会显示。",
+  renameInstead: "不想再看到这个名称？重命名后，每条记录都会随之更改。",
+};
