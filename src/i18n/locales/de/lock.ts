@@ -40,7 +40,7 @@ export const lock: Messages["lock"] = {
     unlockPrompt: "Linen entsperren",
     usePasscode: "Code verwenden",
     changed:
-      "Die auf diesem Gerät gespeicherten Fingerabdrücke oder Gesichter haben sich geändert, daher nutzt Linen sie nicht mehr. Gib deinen Code ein.",
+      "Fingerabdrücke oder Gesichter auf diesem Gerät wurden geändert. Linen nutzt sie nicht mehr.",
     notRecognized:
       "Du wurdest nicht erkannt, daher bleibt die Funktion aus. Du kannst es erneut versuchen.",
   },
@@ -51,7 +51,8 @@ export const lock: Messages["lock"] = {
     biometricsHint:
       "Du kannst Linen noch ohne Code entsperren. Tu das zuerst und erstelle unter „Optionen“ ein Backup.",
     ownerPrompt: "Bestätige, dass dies dein Gerät ist",
-    ownerFailed: "Zum Löschen ist die Displaysperre dieses Geräts nötig. Nichts wurde gelöscht.",
+    ownerFailed:
+      "Um alle Daten zu löschen, bestätige zuerst, dass dies dein Gerät ist. Nichts wurde gelöscht.",
   },
   deletion: {
     action: "Alle Daten löschen",
@@ -60,7 +61,7 @@ export const lock: Messages["lock"] = {
       "Alle Einträge, Listen und Einstellungen in Linen werden samt Code von diesem Gerät gelöscht. Anderswo gespeicherte Backups bleiben erhalten, und eine Mitgliedschaft wird nicht gekündigt.",
     finalTitle: "Das lässt sich nicht rückgängig machen",
     finalMessage: "Linen hat keine weitere Kopie. Ohne Backup lässt sich nichts zurückholen.",
-    acknowledgement: "Mir ist klar, dass danach alles weg ist",
+    acknowledgement: "Mir ist klar, dass das endgültig ist",
     confirm: "Alles löschen",
   },
   setup: {
@@ -71,7 +72,7 @@ export const lock: Messages["lock"] = {
     chooseHint:
       "Er lässt sich nicht wiederherstellen. Vergisst du ihn, bleibt nur, alle Daten zu löschen.",
     confirmTitle: "Erneut eingeben",
-    confirmHint: "Gib denselben Code zur Bestätigung noch einmal ein.",
+    confirmHint: "Gib denselben Code noch einmal ein, um sicherzugehen, dass er stimmt.",
     startOver: "Neu beginnen",
     mismatch: "Die Codes stimmen nicht überein. Wähle einen und gib ihn zweimal ein.",
     lengthLabel: "Codelänge",
