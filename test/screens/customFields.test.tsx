@@ -1,12 +1,11 @@
 import { screen } from "expo-router/testing-library";
 
-import { PURCHASE_DELAY_MS } from "../../dev/fakes/billing";
 import { getCustomFields } from "../../src/db/repositories/customFields";
 import { getRecord } from "../../src/db/repositories/records";
 import type { CustomField, CustomValues } from "../../src/domain/customField";
 import { buildRecord } from "../support/builders";
+import { buySelectedOffer } from "../support/membership";
 import {
-  advanceTime,
   type AppOptions,
   getAppDatabase,
   pressControl,
@@ -84,8 +83,7 @@ describe("managing fields", () => {
     await renderApp({ url });
     await pressControl("Add field");
     expect(screen.queryByRole("heading", { name: "New field" })).toBeNull();
-    await pressControl(/^Buy/);
-    await advanceTime(PURCHASE_DELAY_MS);
+    await buySelectedOffer();
     expect(screen.getByRole("heading", { name: "New field" })).toBeOnTheScreen();
   });
 

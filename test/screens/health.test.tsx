@@ -1,10 +1,14 @@
 import { screen } from "expo-router/testing-library";
 
-import { PURCHASE_DELAY_MS } from "../../dev/fakes/billing";
 import { type HealthMode, SLOW_READ_DELAY_MS } from "../../dev/fakes/health";
 import { getLatestRecords } from "../../src/db/repositories/records";
 import type { DiaryRecord } from "../../src/domain/record";
-import { renderUnlockedApp, setLifecycle } from "../support/lock";
+import { renderUnlockedApp } from "../support/lock";
+import {
+  buySelectedOffer,
+  createUnsettledPromise,
+  returnToForeground,
+} from "../support/membership";
 import {
   advanceTime,
   getAppDatabase,
@@ -125,10 +129,9 @@ describe("Import from Health", () => {
       membership: "active",
       settings,
     });
-    jest.spyOn(services.health, "requestRead").mockReturnValue(new Promise(() => undefined));
+    jest.spyOn(services.health, "requestRead").mockImplementation(createUnsettledPromise);
     await pressControl("Import from Health");
-    await setLifecycle(services, "background");
-    await setLifecycle(services, "active");
+    await returnToForeground(services);
     expect(screen.getByRole("button", { name: "Import from Health" })).toBeBusy();
   });
 
@@ -142,8 +145,7 @@ describe("Import from Health", () => {
   test("runs after a non-member buys the membership", async () => {
     await renderApp({ url: "/record/new" });
     await pressControl("Import from Health");
-    await pressControl(/^Buy/);
-    await advanceTime(PURCHASE_DELAY_MS);
+    await buySelectedOffer();
     expect(getBodyValues()).toEqual(["142", "104", "138"]);
   });
 
@@ -185,7 +187,7 @@ describe("Health in Settings", () => {
   test("reads the permission again on foreground", async () => {
     const services = await renderApp({ url: "/health" });
     jest.spyOn(services.health, "getPermission").mockResolvedValue("granted");
-    await setLifecycle(services, "active");
+    await returnToForeground(services);
     expect(screen.getByText("Health access is allowed")).toBeOnTheScreen();
   });
 

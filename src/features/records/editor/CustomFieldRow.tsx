@@ -109,5 +109,5 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: sizes.touchTarget,
   },
   boolLabel: { flex: 1 },
-  input: { alignSelf: "stretch", flex: 1, minWidth: "35%", textAlign: "right" },
+  input: { alignSelf: "stretch", flex: 1, minWidth: "28%", textAlign: "right" },
 }));
