@@ -36,7 +36,7 @@ export const common: Messages["common"] = {
     settings: "Optionen",
   },
   protection: { none: "Keiner", condom: "Kondom", pill: "Pille", iud: "Spirale", other: "Anderer" },
-  dayPart: { morning: "Morgen", afternoon: "Nachmittag", evening: "Abend", night: "Nacht" },
+  dayPart: { morning: "Morgens", afternoon: "Nachmittags", evening: "Abends", night: "Nachts" },
   listName: {
     partner: "Partner",
     place: "Orte",
