@@ -1,5 +1,4 @@
 import { type Language, LANGUAGES } from "../domain/settings";
-import { messagesByLanguage } from "./messages";
 
 function getPrimarySubtag(languageTag: string): string {
   return languageTag.split("-")[0] ?? languageTag;
@@ -12,7 +11,7 @@ function isSameLanguage(firstTag: string, secondTag: string): boolean {
 /** Returns the first of the device's languages that the app has, or English. */
 export function getDeviceLanguage(deviceTags: string[]): Language {
   const matches = deviceTags.flatMap((tag) =>
-    LANGUAGES.filter((language) => language in messagesByLanguage && isSameLanguage(language, tag)),
+    LANGUAGES.filter((language) => isSameLanguage(language, tag)),
   );
   return matches[0] ?? "en";
 }

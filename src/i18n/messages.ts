@@ -1,5 +1,12 @@
 import type { Language } from "../domain/settings";
+import { de } from "./locales/de";
 import { en } from "./locales/en";
+import { es } from "./locales/es";
+import { fr } from "./locales/fr";
+import { ja } from "./locales/ja";
+import { ptBr } from "./locales/pt-BR";
+import { ru } from "./locales/ru";
+import { zhHans } from "./locales/zh-Hans";
 
 export interface PluralForms {
   one?: string;
@@ -17,4 +24,13 @@ type MessageTree<Node> = Node extends string
 
 export type Messages = MessageTree<typeof en>;
 
-export const messagesByLanguage: Partial<Record<Language, Messages>> = { en };
+export const messagesByLanguage: Record<Language, Messages> = {
+  en,
+  de,
+  es,
+  fr,
+  "pt-BR": ptBr,
+  ru,
+  ja,
+  "zh-Hans": zhHans,
+};

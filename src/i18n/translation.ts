@@ -1,4 +1,4 @@
-import { I18n, useMakePlural as createPluralizer } from "i18n-js";
+import { I18n } from "i18n-js";
 import { de, en, es, fr, ja, pt, ru, zh } from "make-plural/cardinals";
 
 import type { Language } from "../domain/settings";
@@ -24,7 +24,8 @@ export function createTranslate(
   formatNumber: (value: number) => string,
 ): Translate {
   const i18n = new I18n({ [language]: messagesByLanguage[language] }, { locale: language });
-  i18n.pluralization.register(language, createPluralizer({ pluralizer: PLURAL_RULES[language] }));
+  // Spanish, French and Portuguese select "many" for millions, which their messages word as "other".
+  i18n.pluralization.register(language, (_i18n, count) => [PLURAL_RULES[language](count), "other"]);
   // One pass: the default interpolation would expand placeholders inside the user's own text.
   i18n.interpolate = (_i18n, message, values) =>
     message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => {

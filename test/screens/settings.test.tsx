@@ -57,3 +57,15 @@ test("a failed write leaves the theme as it was and says so", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t be saved/);
   expect(screen.getByRole("radio", { name: "Rose" })).toBeChecked();
 });
+
+test("follows the device's language by default", async () => {
+  await renderApp({ locale: { languageTags: ["de-DE"] } });
+  expect(screen.getByRole("heading", { name: "Januar" })).toBeOnTheScreen();
+});
+
+test("a chosen language applies at once, to the calendar too", async () => {
+  await renderApp({ url: "/language" });
+  await pressControl("Deutsch", "radio");
+  await pressControl("Zurück");
+  expect(screen.getByRole("button", { name: "Samstag, 23. Januar" })).toBeOnTheScreen();
+});
