@@ -61,8 +61,8 @@ function createRecordArbitrary(
 ): fc.Arbitrary<DiaryRecord> {
   const placeIds = items.filter(({ kind }) => kind === "place").map(({ id }) => id);
   const tagIds = items.filter(({ kind }) => kind !== "place").map(({ id }) => id);
-  const valueArbitraries = fields.map(
-    ({ id, type }) => [id, CUSTOM_VALUE_ARBITRARIES[type]] as const,
+  const entryArbitraries = fields.map(({ id, type }) =>
+    CUSTOM_VALUE_ARBITRARIES[type].map((value) => [id, value] as const),
   );
   return fc.record({
     id: fc.uuid(),
@@ -79,7 +79,10 @@ function createRecordArbitrary(
     hrMax: fc.option(fc.integer({ min: 120, max: 240 })),
     healthSource: fc.constantFrom(null, "manual", "health"),
     itemIds: fc.subarray(tagIds.sort()),
-    customValues: fc.record(Object.fromEntries(valueArbitraries), { requiredKeys: [] }),
+    customValues: fc
+      .tuple(...entryArbitraries)
+      .chain((entries) => fc.subarray(entries))
+      .map((entries) => Object.fromEntries(entries)),
     createdAt: instantArbitrary,
     updatedAt: instantArbitrary,
   });

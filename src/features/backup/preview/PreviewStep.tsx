@@ -84,12 +84,6 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
           }}
         />
       )}
-      <ListGroup>
-        {!needsDateColumn && <PlanRows preview={preview} />}
-        {isCsv && (
-          <ColumnsRow mapping={options.mapping} onPress={() => setIsColumnsSheetOpen(true)} />
-        )}
-      </ListGroup>
       {preview.questions.map((question) => (
         <QuestionSection
           key={question.name}
@@ -98,6 +92,12 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
           onChange={(answers) => onChangeOptions({ ...options, answers })}
         />
       ))}
+      <ListGroup>
+        {!needsDateColumn && <PlanRows preview={preview} />}
+        {isCsv && (
+          <ColumnsRow mapping={options.mapping} onPress={() => setIsColumnsSheetOpen(true)} />
+        )}
+      </ListGroup>
       <FirstRecord preview={preview} />
       <ColumnsSheet
         isOpen={isColumnsSheetOpen}

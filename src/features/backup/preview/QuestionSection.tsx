@@ -64,7 +64,7 @@ export function QuestionSection({
           {t("backup.questions.missing", { count: question.rowCount })}
         </Text>
       )}
-      <ChipRow role="radiogroup" aria-label={title}>
+      <ChipRow role="radiogroup" aria-label={title} style={styles.choices}>
         {listChoices(i18n, question).map(({ label, value }) => (
           <Chip
             key={value}
@@ -80,5 +80,6 @@ export function QuestionSection({
 }
 
 const styles = StyleSheet.create({
+  choices: { paddingBottom: spacing.sm },
   hint: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
 });
