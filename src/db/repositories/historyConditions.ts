@@ -1,9 +1,8 @@
 import { getDayRange } from "../../domain/dates";
 import type { HistoryCriteria } from "../../domain/historyFilter";
-import type { ListKind } from "../../domain/listItem";
+import type { ItemLabel } from "../../domain/listItem";
 import type { SqlValue } from "../../services/databaseStorage";
 import type { SqlReader } from "../database";
-import { getListItemsByIds } from "./listItems";
 
 export interface SqlFragment {
   sql: string;
@@ -42,21 +41,39 @@ function toLikePattern(searchTerm: string): string {
   return `%${searchTerm.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
+/** Counting stops here, because the counts only decide which item's index is the shortest. */
+const MAX_COUNTED_ROWS = 5000;
+
+async function getItemsRarestFirst(
+  reader: SqlReader,
+  itemIds: string[],
+): Promise<Pick<ItemLabel, "id" | "kind">[]> {
+  if (itemIds.length === 0) return [];
+  return reader.getAll(
+    `SELECT id, kind FROM list_item
+     WHERE id IN (SELECT value FROM json_each(?))
+     ORDER BY (
+       SELECT count(*) FROM (
+         SELECT 1 FROM record WHERE location_id = list_item.id
+         UNION ALL SELECT 1 FROM record_tag WHERE item_id = list_item.id
+         LIMIT ${MAX_COUNTED_ROWS}))`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
 /** Returns the conditions that must all hold. The rarest item comes first, to lead the scan. */
 async function getFilterConditions(
   reader: SqlReader,
   { itemIds = [], protection }: HistoryCriteria,
 ): Promise<TableCondition[]> {
-  const items = itemIds.length > 0 ? await getListItemsByIds(reader, itemIds) : [];
+  const items = await getItemsRarestFirst(reader, itemIds);
   if (itemIds.some((itemId) => !items.some(({ id }) => id === itemId))) return [NO_RECORD];
 
-  const conditions = items
-    .sort((first, second) => first.recordCount - second.recordCount)
-    .map(({ id, kind }): TableCondition =>
-      kind === "place"
-        ? { table: "record", sql: "location_id = ?", parameters: [id] }
-        : { table: "record_tag", sql: "item_id = ?", parameters: [id] },
-    );
+  const conditions = items.map(({ id, kind }): TableCondition =>
+    kind === "place"
+      ? { table: "record", sql: "location_id = ?", parameters: [id] }
+      : { table: "record_tag", sql: "item_id = ?", parameters: [id] },
+  );
   if (protection) {
     conditions.push({ table: "record", sql: "protection = ?", parameters: [protection] });
   }
@@ -69,7 +86,7 @@ async function getSearchConditions(
   searchTerm: string,
 ): Promise<TableCondition[]> {
   const pattern = toLikePattern(searchTerm);
-  const items = await reader.getAll<{ id: string; kind: ListKind }>(
+  const items = await reader.getAll<Pick<ItemLabel, "id" | "kind">>(
     "SELECT id, kind FROM list_item WHERE name_folded LIKE ? ESCAPE '\\'",
     [pattern],
   );

@@ -49,7 +49,7 @@ export function EmojiPicker({
             onPress={() => onSelect(choice === selectedEmoji ? "" : choice)}
             style={[styles.choice, choice === selectedEmoji && styles.selected]}
           >
-            <Text variant="title" allowFontScaling={false}>
+            <Text aria-hidden variant="title" allowFontScaling={false}>
               {choice}
             </Text>
           </Touchable>
