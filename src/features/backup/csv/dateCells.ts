@@ -35,14 +35,16 @@ export function splitDateAndTime(cell: string): { dateText: string; timeText: st
 export function parseTime(text: string): TimeOfDay | null {
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
-  const [, hourText, minute, second = "00", meridiem, hourUnit, utcName, offset] = match;
+  const [, hourText, minute, second, meridiem, hourUnit, utcName, offset] = match;
   // A bare "9" could be morning, evening or not a time at all.
   if (!minute && !meridiem && !hourUnit) return null;
+  // "09:00-10:00" is more likely a period than a time with an offset.
+  if (offset?.startsWith("-") && !second && !utcName) return null;
   const writtenHour = Number(hourText);
   if (writtenHour > (meridiem ? 12 : 23) || Number(minute) > 59 || Number(second) > 59) return null;
   const hour = meridiem ? (writtenHour % 12) + (meridiem === "p" ? 12 : 0) : writtenHour;
   return {
-    clock: `${padNumber(hour)}:${minute ?? "00"}:${second}`,
+    clock: `${padNumber(hour)}:${minute ?? "00"}:${second ?? "00"}`,
     offset: offset ?? (utcName ? "Z" : ""),
   };
 }
