@@ -34,12 +34,19 @@ test.each([
   expect(parseDay(splitDateAndTime(cell).dateText, "dayFirst")).toBe("2025-03-04");
 });
 
-test.each(["", "4 March", "March 2025", "4 jui 2025", "29.2.2025", "before 4.3.2025", "45720"])(
-  "does not read %j as a date",
-  (cell) => {
-    expect(parseDay(splitDateAndTime(cell).dateText, "dayFirst")).toBeNull();
-  },
-);
+test.each([
+  "",
+  "4 March",
+  "March 2025",
+  "12-14 March",
+  "March 4-5, 2025",
+  "4 jui 2025",
+  "29.2.2025",
+  "before 4.3.2025",
+  "45720",
+])("does not read %j as a date", (cell) => {
+  expect(parseDay(splitDateAndTime(cell).dateText, "dayFirst")).toBeNull();
+});
 
 test.each([
   "2025-03-04T20:30:00Z",

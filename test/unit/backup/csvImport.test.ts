@@ -126,6 +126,7 @@ describe("unreadable rows", () => {
     ["future", "Date,Time\n2027-01-24,12:00\n"],
     ["tooEarly", "Date,Time\n1899-01-24,12:00\n"],
     ["time", "Date,Time\n2025-03-04,late\n"],
+    ["time", "Date,Time\n2025-03-04,9 to 10pm\n"],
     ["protection", "Date,Protection\n2025-03-04,maybe\n"],
     ["nameTooLong", `Date,Partner\n2025-03-04,${"a".repeat(41)}\n`],
     ["notesTooLong", `Date,Notes\n2025-03-04,${"a".repeat(2001)}\n`],

@@ -3,7 +3,8 @@ import { MAX_NAME_LENGTH } from "../../../domain/listItem";
 import { getNameKey, normalizeName } from "../../../domain/text";
 import { parseFieldTitle } from "./cellEscapes";
 import { type BuiltInTarget, recognizeTitle } from "./columnTitles";
-import { type CsvColumn, isDateCell } from "./csvTable";
+import type { CsvColumn } from "./csvTable";
+import { isDateCell } from "./dateCells";
 
 export type ColumnTarget = BuiltInTarget | "custom" | "ignored";
 

@@ -3,7 +3,7 @@ import { parse, type ParseResult } from "papaparse";
 import { FileError } from "../source/fileError";
 import { unescapeFormula } from "./cellEscapes";
 import { recognizeTitle } from "./columnTitles";
-import { DATE_ORDERS, parseDay, splitDateAndTime } from "./dateCells";
+import { isDateCell } from "./dateCells";
 
 export interface CsvColumn {
   /** The index of its cell in each row. */
@@ -40,11 +40,6 @@ function parseRows(text: string, delimiter: string, rowLimit = 0): ParseResult<s
     newline: "\n",
     preview: rowLimit,
   });
-}
-
-export function isDateCell(cell: string): boolean {
-  const { dateText } = splitDateAndTime(cell.trim());
-  return DATE_ORDERS.some((order) => parseDay(dateText, order) !== null);
 }
 
 function countValues(cells: string[]): number {

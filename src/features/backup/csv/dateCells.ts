@@ -71,6 +71,8 @@ export function parseDay(text: string, order: DateOrder): DayKey | null {
     if (word === undefined) return null;
     // The last name counts, because "mar" before a date is also a Tuesday.
     if (word !== "filler") namedMonth = word;
+    // Two numbers before a month name are a range of days, as in "12-14 March".
+    if (word !== "filler" && numbers.length > 1) return null;
   }
 
   const [first, second, third] = numbers;
@@ -80,11 +82,16 @@ export function parseDay(text: string, order: DateOrder): DayKey | null {
       ? createDayKey(first, namedMonth, second)
       : createDayKey(second, namedMonth, first);
   }
-  if (numbers.length !== 3) return null;
+  if (numbers.length !== 3 || namedMonth !== undefined) return null;
   if (isYearFirst || order === "yearFirst") return createDayKey(first, Number(second), third);
   return order === "dayFirst"
     ? createDayKey(third, Number(second), first)
     : createDayKey(third, Number(first), second);
+}
+
+export function isDateCell(cell: string): boolean {
+  const { dateText } = splitDateAndTime(cell.trim());
+  return DATE_ORDERS.some((order) => parseDay(dateText, order) !== null);
 }
 
 /** Returns an invalid date for an offset that does not exist. */

@@ -3,7 +3,14 @@ import { NUMBER_LIMITS, validateNewStart } from "../../../domain/recordValidatio
 import { RowError, type ValueLocation } from "../source/rowError";
 import type { CsvAnswers, MissingValueName } from "./csvQuestions";
 import type { CsvRow } from "./csvTable";
-import { createInstant, parseDay, parseTime, splitDateAndTime, type TimeOfDay } from "./dateCells";
+import {
+  createInstant,
+  isDateCell,
+  parseDay,
+  parseTime,
+  splitDateAndTime,
+  type TimeOfDay,
+} from "./dateCells";
 import { parseDuration } from "./durationCells";
 import { type ColumnsByTarget, getCell } from "./rowCells";
 import { isBlankCell } from "./wordCells";
@@ -25,8 +32,7 @@ export interface RowTiming {
 function readTimeCell(cell: ValueLocation): TimeOfDay | null {
   if (isBlankCell(cell.text)) return null;
   const { dateText, timeText } = splitDateAndTime(cell.text);
-  const isAfterDate = timeText !== "" && (dateText === "" || /\d/.test(dateText));
-  const time = parseTime(isAfterDate ? timeText : dateText + timeText);
+  const time = parseTime(isDateCell(cell.text) ? timeText : dateText + timeText);
   if (!time) throw new RowError("time", cell);
   return time;
 }
