@@ -31,8 +31,10 @@ export function createBrowserServices(): BaseServices {
     haptics: createFakeHaptics(),
     localization: { getDeviceLocale: getBrowserLocale },
     // The preview has no mail account, so it shows the address instead.
-    mailComposer: { compose: () => Promise.resolve(false) },
+    mailComposer: { composeMail: () => Promise.resolve(false) },
     screenPrivacy: createFakeScreenPrivacy(),
     secretStorage: createFakeSecretStorage(localStorage),
+    // The preview has no system-drawn parts.
+    systemAppearance: { setColorScheme: () => undefined },
   };
 }

@@ -14,7 +14,7 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
 
   return {
     getState: () => currentState,
-    subscribe(listener) {
+    subscribeToState(listener) {
       stateListeners.add(listener);
       return () => stateListeners.delete(listener);
     },

@@ -88,7 +88,7 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
     buy,
     restore: getEntitlement,
     getEntitlement,
-    subscribe(listener) {
+    subscribeToEntitlement(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

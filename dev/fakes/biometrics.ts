@@ -12,7 +12,7 @@ export function createFakeBiometrics(initialMode: BiometricsMode): FakeBiometric
   const getEnrollmentToken = (): string => (mode === "changed" ? "second" : "first");
   return {
     getKind: async () => (mode === "unavailable" ? null : "fingerprint"),
-    authenticate: async () => mode === "success" || mode === "changed",
+    authenticateBiometric: async () => mode === "success" || mode === "changed",
     createEnrollmentToken: async () => getEnrollmentToken(),
     hasEnrollmentChanged: async (token) => token !== getEnrollmentToken(),
     authenticateDeviceOwner: async () => (mode === "changed" ? "success" : mode),

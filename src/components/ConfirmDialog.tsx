@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useExclusiveTask } from "../hooks/useExclusiveTask";
 import { useI18n } from "../i18n";
 import { spacing } from "../styles/tokens";
 import { Button } from "./Button";
@@ -29,19 +30,11 @@ function ConfirmActions({
 }: ConfirmActionsProps): ReactElement {
   const { t } = useI18n();
   const [error, setError] = useState<unknown>(null);
-  // A ref, because a second tap can arrive before a state change has rendered.
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   async function runConfirmation(): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
     setError(null);
-    try {
-      await onConfirm();
-    } catch (confirmError) {
-      setError(confirmError);
-    }
-    isRunningRef.current = false;
+    await onConfirm();
   }
 
   return (
@@ -51,7 +44,7 @@ function ConfirmActions({
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
         isDisabled={isConfirmDisabled}
-        onPress={() => void runConfirmation()}
+        onPress={() => void runExclusively(runConfirmation).catch(setError)}
       />
       <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
     </View>

@@ -1,16 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { formatItemName, type ListItem } from "../domain/listItem";
 import { containsTerm, toSearchTerm } from "../domain/search";
 import { normalizeName } from "../domain/text";
 import { useI18n } from "../i18n";
-import { corners, sizes, spacing } from "../styles/tokens";
+import { spacing } from "../styles/tokens";
 import { ColorDot } from "./Avatar";
 import { ChoiceRow } from "./ListRow";
 import { Text } from "./Text";
+import { VirtualizedListGroup } from "./VirtualizedListGroup";
 
 interface ItemChecklistProps {
   items: ListItem[];
@@ -46,45 +45,23 @@ export function ItemChecklist({
   }
 
   return (
-    <View style={styles.card}>
-      <FlashList
-        data={matchingItems}
-        extraData={selectedIds}
-        keyExtractor={(item) => item.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        style={{ marginTop: -1 }}
-        renderItem={({ item, index }) => (
-          <View style={styles.row(index === matchingItems.length - 1)}>
-            <ChoiceRow
-              role={role}
-              label={formatItemName(item)}
-              value={item.archived ? t("common.archived") : undefined}
-              leading={<ColorDot color={item.color} />}
-              isChecked={selectedIds.includes(item.id)}
-              onPress={() => onToggle(item)}
-            />
-          </View>
-        )}
-      />
-    </View>
+    <VirtualizedListGroup
+      items={matchingItems}
+      keyExtractor={(item) => item.id}
+      renderRow={(item) => (
+        <ChoiceRow
+          role={role}
+          label={formatItemName(item)}
+          value={item.archived ? t("common.archived") : undefined}
+          leading={<ColorDot color={item.color} />}
+          isChecked={selectedIds.includes(item.id)}
+          onPress={() => onToggle(item)}
+        />
+      )}
+    />
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  card: {
-    ...corners.card,
-    flex: 1,
-    minHeight: sizes.listRow,
-    overflow: "hidden",
-  },
-  // The rows carry the background, so the card of a short list ends with its last row.
-  row: (isLast: boolean) => ({
-    backgroundColor: theme.colors.surface,
-    borderBottomLeftRadius: isLast ? corners.card.borderRadius : 0,
-    borderBottomRightRadius: isLast ? corners.card.borderRadius : 0,
-    borderCurve: "continuous",
-    paddingHorizontal: spacing.lg,
-  }),
+const styles = StyleSheet.create({
   emptyMessage: { paddingVertical: spacing.xxl },
-}));
+});

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { navigateBack } from "../hooks/navigation";
 import { useI18n } from "../i18n";
 import { sizes, spacing } from "../styles/tokens";
 import { IconButton } from "./IconButton";
+import { navigateBack } from "./navigation";
 import { Text } from "./Text";
 
 interface TitleHeaderProps {
@@ -37,21 +37,16 @@ export function TitleHeader({ title, detail, children }: TitleHeaderProps): Reac
 
 interface BackHeaderProps {
   title?: string;
-  onBack?: () => void;
   /** The buttons at the end of the line. */
   children?: ReactNode;
 }
 
 /** The header of a pushed screen. */
-export function BackHeader({
-  title,
-  onBack = navigateBack,
-  children,
-}: BackHeaderProps): ReactElement {
+export function BackHeader({ title, children }: BackHeaderProps): ReactElement {
   const { t } = useI18n();
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-left" label={t("common.back")} onPress={onBack} />
+      <IconButton icon="chevron-left" label={t("common.back")} onPress={navigateBack} />
       <View style={styles.center}>
         {title !== undefined && (
           <Text role="heading" variant="bodyStrong" align="center">

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { corners, sizes, spacing } from "../styles/tokens";
@@ -33,48 +33,41 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label} style={styles.track}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.segments}
-      >
-        {segments.map((segment) => {
-          const isSelected = segment.value === selectedValue;
-          const color = isSelected ? "onPrimary" : "textSecondary";
-          return (
-            <Touchable
-              key={segment.value}
-              role={role}
-              aria-label={segment.accessibilityLabel ?? segment.label}
-              {...(role === "tab"
-                ? { "aria-selected": isSelected }
-                : { "aria-checked": isSelected })}
-              hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
-              onPress={() => onSelect(segment.value)}
-              style={[styles.segment, isSelected && styles.selected]}
-            >
-              <Text variant="labelStrong" color={color}>
-                {segment.label}
-              </Text>
-              {segment.icon && <Icon name={segment.icon} size={13} color={color} />}
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      {segments.map((segment) => {
+        const isSelected = segment.value === selectedValue;
+        const color = isSelected ? "onPrimary" : "textSecondary";
+        return (
+          <Touchable
+            key={segment.value}
+            role={role}
+            aria-label={segment.accessibilityLabel ?? segment.label}
+            {...(role === "tab" ? { "aria-selected": isSelected } : { "aria-checked": isSelected })}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onSelect(segment.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="labelStrong" color={color}>
+              {segment.label}
+            </Text>
+            {segment.icon && <Icon name={segment.icon} size={13} color={color} />}
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  // Segments wrap rather than scroll, so the selected one is never out of view.
   track: {
-    ...corners.pill,
+    ...corners.card,
     backgroundColor: theme.colors.surface,
     borderColor: theme.colors.border,
     borderWidth: 1,
-    overflow: "hidden",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: spacing.xs,
   },
-  segments: { flexGrow: 1, padding: spacing.xs },
   segment: {
     ...corners.pill,
     alignItems: "center",
@@ -84,7 +77,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: "center",
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
   },
   selected: { backgroundColor: theme.colors.primary },
 }));

@@ -16,6 +16,14 @@ const SURFACE_SHAPE = {
   borderTopRightRadius: sizes.sheetRadius,
 } as const;
 
+/**
+ * A component, so that its style is read when the sheet opens. Unistyles updates only mounted
+ * views, and a memoized element would keep the theme of its creation. The same holds for children.
+ */
+function SheetSurface(): ReactElement {
+  return <View style={styles.surface} />;
+}
+
 interface SheetProps extends SheetContentProps {
   isOpen: boolean;
 }
@@ -53,7 +61,7 @@ export function Sheet(props: SheetProps): ReactElement {
       scrimAccessibilityLabel={t("common.close")}
       scrimColor={theme.colors.scrim}
       settleDuration={isReducedMotion ? 1 : SETTLE_DURATION_MS}
-      surface={<View style={styles.surface} />}
+      surface={<SheetSurface />}
       surfaceStyle={SURFACE_SHAPE}
     >
       <View aria-hidden={!isOpen} style={styles.content(isOpen)}>

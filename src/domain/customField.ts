@@ -5,7 +5,7 @@ export type CustomFieldType = (typeof CUSTOM_FIELD_TYPES)[number];
 
 export const MAX_CUSTOM_TEXT_LENGTH = 200;
 /** A double holds every decimal number of up to 15 digits exactly. */
-export const MAX_CUSTOM_NUMBER_DIGITS = 15;
+const MAX_CUSTOM_NUMBER_DIGITS = 15;
 
 export interface CustomField {
   id: string;
@@ -34,7 +34,7 @@ export type CustomValueResult =
   | { status: "valid"; value: string }
   | { status: "invalid"; error: CustomValueError };
 
-function parseDecimal(text: string, decimalSeparator: string): CustomValueResult {
+function parseCustomNumber(text: string, decimalSeparator: string): CustomValueResult {
   const value = text.normalize("NFKC").replace("−", "-").replace(decimalSeparator, ".");
   // In a decimal-comma locale "1.200" may mean 1200, so that spelling is refused, not guessed.
   const isAmbiguous = decimalSeparator !== "." && /^-?[1-9]\d{0,2}\.\d{3}$/.test(text);
@@ -56,7 +56,7 @@ export function parseCustomValue(
   if (text === "") return { status: "unset" };
   switch (type) {
     case "number":
-      return parseDecimal(text, decimalSeparator);
+      return parseCustomNumber(text, decimalSeparator);
     case "bool":
       return text === "true" || text === "false"
         ? { status: "valid", value: text }

@@ -13,7 +13,7 @@ export interface TimeRange {
 
 export const MINUTE_MS = 60_000;
 
-function padNumber(value: number, length: number): string {
+export function padNumber(value: number, length: number): string {
   return String(value).padStart(length, "0");
 }
 
@@ -23,6 +23,10 @@ export function toMonthKey(date: Date): MonthKey {
 
 export function toDayKey(date: Date): DayKey {
   return `${toMonthKey(date)}-${padNumber(date.getDate(), 2)}`;
+}
+
+export function getYearOfDay(day: DayKey): string {
+  return day.slice(0, 4);
 }
 
 export function getMonthOfDay(day: DayKey): MonthKey {

@@ -1,10 +1,10 @@
 import type { Settings } from "./settings";
 
 /** The longest time for which a system dialog may keep the app unlocked in the background. */
-export const MAX_SUSPENSION_MS = 60_000;
+const MAX_SUSPENSION_MS = 60_000;
 
 /** Some Android phones deliver a biometric result just before the app is active again. */
-export const CREDENTIAL_GRACE_MS = 2000;
+const CREDENTIAL_GRACE_MS = 2000;
 
 export interface ClockReading {
   wallClockMs: number;
@@ -13,7 +13,7 @@ export interface ClockReading {
 
 export type LockPolicy = Pick<Settings, "lockEnabled" | "lockAfterSeconds">;
 
-type Lifecycle = "active" | "inactive" | "background";
+export type LifecycleState = "active" | "inactive" | "background";
 
 interface BackgroundPeriod {
   start: ClockReading;
@@ -23,19 +23,19 @@ interface BackgroundPeriod {
 
 export interface LockState {
   phase: "locked" | "unlocked";
-  lifecycle: Lifecycle;
+  lifecycle: LifecycleState;
   backgroundPeriod: BackgroundPeriod | null;
   suspensionEndUptimeMs: number | null;
 }
 
 export type LockEvent =
-  | { type: "lifecycleChanged"; lifecycle: Lifecycle; policy: LockPolicy; time: ClockReading }
+  | { type: "lifecycleChanged"; lifecycle: LifecycleState; policy: LockPolicy; time: ClockReading }
   | { type: "credentialAccepted"; time: ClockReading }
   | { type: "lockDisabled" }
   | { type: "suspensionStarted"; time: ClockReading }
   | { type: "suspensionEnded" };
 
-export function createLockState(policy: LockPolicy, lifecycle: Lifecycle): LockState {
+export function createLockState(policy: LockPolicy, lifecycle: LifecycleState): LockState {
   return {
     phase: policy.lockEnabled ? "locked" : "unlocked",
     lifecycle,

@@ -3,6 +3,7 @@ import {
   getDayStart,
   getMonthOfDay,
   getMonthStart,
+  getYearOfDay,
   shiftDay,
   shiftMonth,
   type Weekday,
@@ -27,10 +28,6 @@ export const BUCKET_UNITS: Record<PeriodKind, BucketUnit> = {
   year: "month",
   all: "year",
 };
-
-export function getYearOfDay(day: DayKey): string {
-  return day.slice(0, 4);
-}
 
 /** Returns the whole years from that of `firstDay` through that of `lastDay`. */
 export function getAllTimePeriod(firstDay: DayKey, lastDay: DayKey): Period {

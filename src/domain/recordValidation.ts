@@ -9,6 +9,7 @@ export const NUMBER_LIMITS = {
   hrMax: { min: 30, max: 240 },
 } as const;
 export type NumberField = keyof typeof NUMBER_LIMITS;
+export const NUMBER_FIELDS = Object.keys(NUMBER_LIMITS) as NumberField[];
 
 export const MAX_NOTES_LENGTH = 2000;
 export const EARLIEST_START_YEAR = 1900;
@@ -40,7 +41,7 @@ export function validateRecordValues(
   values: Pick<DiaryRecord, NumberField | "notes">,
 ): RecordErrors {
   const errors: RecordErrors = {};
-  for (const field of ["durationMin", "calories", "hrAvg", "hrMax"] as const) {
+  for (const field of NUMBER_FIELDS) {
     const value = values[field];
     if (value !== null && !isWithinLimits(field, value)) errors[field] = "outOfRange";
   }

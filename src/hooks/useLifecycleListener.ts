@@ -7,5 +7,5 @@ import { useServices } from "./useServices";
 export function useLifecycleListener(listener: (state: LifecycleState) => void): void {
   const { appLifecycle } = useServices();
   const handleChange = useEffectEvent(listener);
-  useEffect(() => appLifecycle.subscribe((state) => handleChange(state)), [appLifecycle]);
+  useEffect(() => appLifecycle.subscribeToState((state) => handleChange(state)), [appLifecycle]);
 }

@@ -20,7 +20,6 @@ const DATE_STYLES = {
   monthNarrow: { month: "narrow" },
   monthYear: { month: "long", year: "numeric" },
   weekday: { weekday: "long" },
-  weekdayShort: { weekday: "short" },
   weekdayNarrow: { weekday: "narrow" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -29,7 +28,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 export interface Formatters {
   uses24HourClock: boolean;
   formatDate: (date: Date, style: DateStyle) => string;
-  formatWeekday: (weekday: Weekday, style: "weekday" | "weekdayShort" | "weekdayNarrow") => string;
+  formatWeekday: (weekday: Weekday, style: "weekday" | "weekdayNarrow") => string;
   formatTime: (date: Date) => string;
   /** Formats the date and time in `timeZone`. Throws a `RangeError` for an unknown zone. */
   formatInTimeZone: (date: Date, timeZone: string) => string;

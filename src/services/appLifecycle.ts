@@ -1,9 +1,11 @@
-export type LifecycleState = "active" | "inactive" | "background";
+import type { LifecycleState } from "../domain/lock";
+
+export type { LifecycleState };
 
 export interface AppLifecycle {
   getState(): LifecycleState;
   /** Returns a function that removes the listener. */
-  subscribe(listener: (state: LifecycleState) => void): () => void;
+  subscribeToState(listener: (state: LifecycleState) => void): () => void;
   /**
    * Calls `listener` when Health Connect starts the app to show its privacy policy, including
    * the request that launched the process. Returns a function that removes the listener.

@@ -12,6 +12,6 @@ export interface Billing {
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
   /** Reports renewals, refunds and approved pending purchases. Returns an unsubscribe function. */
-  subscribe(listener: (entitlement: Entitlement) => void): () => void;
+  subscribeToEntitlement(listener: (entitlement: Entitlement) => void): () => void;
   openSubscriptionManagement(): Promise<void>;
 }

@@ -11,7 +11,7 @@ export interface Biometrics {
   /** Resolves with the enrolled strong biometric, or `null` when there is none. */
   getKind(): Promise<BiometricKind | null>;
   /** Prompts for a biometric, never for the device passcode. Resolves `false` on any failure. */
-  authenticate(prompt: AuthenticationPrompt): Promise<boolean>;
+  authenticateBiometric(prompt: AuthenticationPrompt): Promise<boolean>;
   /** Resolves with an opaque token that identifies the current enrollment. */
   createEnrollmentToken(): Promise<string>;
   hasEnrollmentChanged(enrollmentToken: string): Promise<boolean>;

@@ -13,6 +13,7 @@ import type { Localization } from "./localization";
 import type { MailComposer } from "./mailComposer";
 import type { ScreenPrivacy } from "./screenPrivacy";
 import type { SecretStorage } from "./secretStorage";
+import type { SystemAppearance } from "./systemAppearance";
 
 /** Every device capability that the app uses. The entry point passes the implementations. */
 export interface Services {
@@ -31,4 +32,5 @@ export interface Services {
   mailComposer: MailComposer;
   screenPrivacy: ScreenPrivacy;
   secretStorage: SecretStorage;
+  systemAppearance: SystemAppearance;
 }

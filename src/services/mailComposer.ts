@@ -6,5 +6,5 @@ export interface MailDraft {
 
 export interface MailComposer {
   /** Resolves `false` when no mail app can take the draft. It never tells whether mail was sent. */
-  compose(draft: MailDraft): Promise<boolean>;
+  composeMail(draft: MailDraft): Promise<boolean>;
 }

@@ -228,7 +228,8 @@ export function createLockStore(services: LockServices, settingsStore: SettingsS
     async submitBiometrics(prompt) {
       if (isBiometricPromptOpen || !getSecretForAttempt()) return;
       isBiometricPromptOpen = true;
-      const isAccepted = (await checkEnrollment()) && (await biometrics.authenticate(prompt));
+      const isAccepted =
+        (await checkEnrollment()) && (await biometrics.authenticateBiometric(prompt));
       isBiometricPromptOpen = false;
       if (!isAccepted) return;
       acceptCredential();
@@ -257,7 +258,7 @@ export function createLockStore(services: LockServices, settingsStore: SettingsS
       await secretStorage.remove("passcode").catch(() => undefined);
     },
     async enableBiometrics(prompt) {
-      if (!(await biometrics.authenticate(prompt))) return false;
+      if (!(await biometrics.authenticateBiometric(prompt))) return false;
       const enrollmentToken = await biometrics.createEnrollmentToken();
       await updateSettings({ biometricsEnabled: true, enrollmentToken });
       return true;

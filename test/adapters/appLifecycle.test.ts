@@ -35,14 +35,14 @@ describe("state changes", () => {
     ["unknown", "inactive"],
   ] as const)("reports %s as %s", (status, expected) => {
     const emitAppState = mockAppState();
-    createDeviceAppLifecycle().subscribe(listener);
+    createDeviceAppLifecycle().subscribeToState(listener);
     emitAppState(status);
     expect(listener.mock.calls).toEqual([[expected]]);
   });
 
   it("reports nothing after unsubscribing", () => {
     const emitAppState = mockAppState();
-    createDeviceAppLifecycle().subscribe(listener)();
+    createDeviceAppLifecycle().subscribeToState(listener)();
     emitAppState("background");
     expect(listener).not.toHaveBeenCalled();
   });

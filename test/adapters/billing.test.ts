@@ -247,10 +247,10 @@ describe("restore", () => {
   });
 });
 
-describe("subscribe", () => {
+describe("subscribeToEntitlement", () => {
   it("reports the entitlement after a change in the store", async () => {
     const listener = jest.fn();
-    const unsubscribe = billing.subscribe(listener);
+    const unsubscribe = billing.subscribeToEntitlement(listener);
     store.getPurchases.mockResolvedValue([createPlayPurchase(YEARLY)]);
     store.emit("onPurchasesChange");
     await jest.runAllTimersAsync();
@@ -260,7 +260,7 @@ describe("subscribe", () => {
 
   it("reports nothing when the query fails", async () => {
     const listener = jest.fn();
-    const unsubscribe = billing.subscribe(listener);
+    const unsubscribe = billing.subscribeToEntitlement(listener);
     store.getPurchases.mockRejectedValue(createStoreError("ERR_PLAY_2"));
     store.emit("onPurchasesChange");
     await jest.runAllTimersAsync();
@@ -270,7 +270,7 @@ describe("subscribe", () => {
 
   it("reports nothing after unsubscribing", async () => {
     const listener = jest.fn();
-    billing.subscribe(listener)();
+    billing.subscribeToEntitlement(listener)();
     store.emit("onPurchasesChange");
     await jest.runAllTimersAsync();
     expect(listener).not.toHaveBeenCalled();

@@ -37,9 +37,9 @@ describe("getKind", () => {
   });
 });
 
-describe("authenticate", () => {
+describe("authenticateBiometric", () => {
   it("accepts only a strong biometric, never the device passcode", async () => {
-    await biometrics.authenticate(PROMPT);
+    await biometrics.authenticateBiometric(PROMPT);
     expect(library.authenticateAsync).toHaveBeenCalledWith(
       expect.objectContaining({ disableDeviceFallback: true, biometricsSecurityLevel: "strong" }),
     );
@@ -51,12 +51,12 @@ describe("authenticate", () => {
     [{ success: false, error: "missing_usage_description" }, false],
   ])("maps %j to %s", async (result, expected) => {
     library.authenticateAsync.mockResolvedValue(result);
-    expect(await biometrics.authenticate(PROMPT)).toBe(expected);
+    expect(await biometrics.authenticateBiometric(PROMPT)).toBe(expected);
   });
 
   it("fails when the library rejects", async () => {
     library.authenticateAsync.mockRejectedValue(new Error("MissingActivity"));
-    expect(await biometrics.authenticate(PROMPT)).toBe(false);
+    expect(await biometrics.authenticateBiometric(PROMPT)).toBe(false);
   });
 });
 

@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 it("opens the system composer", async () => {
-  expect(await mailComposer.compose(DRAFT)).toBe(true);
+  expect(await mailComposer.composeMail(DRAFT)).toBe(true);
   expect(composeAsync).toHaveBeenCalledWith({
     recipients: ["team@example.com"],
     subject: "Q & A",
@@ -24,7 +24,7 @@ it("opens the system composer", async () => {
 
 it("falls back to an encoded mailto: URL", async () => {
   jest.mocked(composeAsync).mockRejectedValue(new Error("Mail services are not available"));
-  expect(await mailComposer.compose(DRAFT)).toBe(true);
+  expect(await mailComposer.composeMail(DRAFT)).toBe(true);
   expect(openURL).toHaveBeenCalledWith(
     "mailto:team@example.com?subject=Q%20%26%20A&body=1.0%0AiOS",
   );
@@ -33,5 +33,5 @@ it("falls back to an encoded mailto: URL", async () => {
 it("resolves false without any mail app", async () => {
   jest.mocked(composeAsync).mockRejectedValue(new Error("Mail services are not available"));
   jest.mocked(openURL).mockRejectedValue(new Error("Unable to open URL"));
-  expect(await mailComposer.compose(DRAFT)).toBe(false);
+  expect(await mailComposer.composeMail(DRAFT)).toBe(false);
 });

@@ -180,12 +180,24 @@ describe("timer", () => {
     expect(screen.getByRole("button", { name: "Start timer" })).toBeOnTheScreen();
   });
 
-  test("keeps running when the editor is closed", async () => {
+  test("keeps running when its draft is discarded", async () => {
     await renderApp();
     await pressControl("Start timer");
     await pressControl("Finish");
     await pressControl("Close");
+    await pressControl("Discard");
     expect(screen.getByRole("timer")).toBeOnTheScreen();
+  });
+
+  test("keeps its finished duration when the process is killed before Save", async () => {
+    const services = await renderApp();
+    await pressControl("Start timer");
+    jest.setSystemTime(new Date("2027-01-23T23:32"));
+    await pressControl("Finish");
+    await advanceTime(1000);
+    jest.setSystemTime(new Date("2027-01-24T08:00"));
+    await restartApp(services);
+    expect(await screen.findByLabelText("Duration")).toHaveDisplayValue("20");
   });
 
   test("survives a restart", async () => {

@@ -186,3 +186,12 @@ test("the detail shows a lapsed member No and 0, and omits an unset field", asyn
   expect(screen.getByText("0")).toBeOnTheScreen();
   expect(screen.queryByText("Mood")).toBeNull();
 });
+
+test("closing a renamed field asks first and keeps what was typed", async () => {
+  await renderDiary({}, { url: "/custom-fields" });
+  await pressControl(/^Mood/);
+  await typeText("Name", "Feeling");
+  await pressControl("Close");
+  await pressControl("Keep editing");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Feeling");
+});

@@ -192,6 +192,17 @@ describe("lists", () => {
     expect(screen.getByRole("checkbox", { name: "Zoë" })).toBeChecked();
   });
 
+  test("a double tap on Add gives one selected partner", async () => {
+    await openEditor();
+    await pressControl("Add partner");
+    await typeText("Name", "Zoë");
+    const addButton = screen.getByRole("button", { name: "Add “Zoë”" });
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+    await advanceTime();
+    expect(screen.getByRole("checkbox", { name: "Zoë" })).toBeChecked();
+  });
+
   test("refuses a name that differs only in case", async () => {
     await openEditor({ diary: { items: [buildItem("partner", "Émile")] } });
     await pressControl("Add partner");

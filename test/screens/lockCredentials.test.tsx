@@ -128,24 +128,24 @@ describe("biometrics", () => {
 
   test("prompts once although the prompt makes the app inactive", async () => {
     const services = await prepareLockedServices({ ...ENABLED, biometrics: "success" });
-    const authenticate = jest.spyOn(services.biometrics, "authenticate");
-    authenticate.mockImplementation(
+    const authenticateBiometric = jest.spyOn(services.biometrics, "authenticateBiometric");
+    authenticateBiometric.mockImplementation(
       () => new Promise((resolve) => setTimeout(resolve, 1000, true)),
     );
     await launchApp(services);
     await setLifecycle(services, "inactive");
     await advanceTime(1000);
     await setLifecycle(services, "active");
-    expect(authenticate).toHaveBeenCalledTimes(1);
+    expect(authenticateBiometric).toHaveBeenCalledTimes(1);
     expectUnlocked();
   });
 
   test("does not prompt again after a failure", async () => {
     const services = await renderLockedApp({ ...ENABLED, biometrics: "failure" });
-    const authenticate = jest.spyOn(services.biometrics, "authenticate");
+    const authenticateBiometric = jest.spyOn(services.biometrics, "authenticateBiometric");
     await setLifecycle(services, "inactive");
     await setLifecycle(services, "active");
-    expect(authenticate).not.toHaveBeenCalled();
+    expect(authenticateBiometric).not.toHaveBeenCalled();
     expectLocked();
   });
 

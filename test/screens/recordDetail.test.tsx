@@ -1,8 +1,11 @@
 import { screen } from "expo-router/testing-library";
 
+import { saveDraft } from "../../src/db/repositories/draft";
+import { createEditDraft } from "../../src/domain/recordDraft";
 import { buildItem, buildRecord } from "../support/builders";
 import {
   advanceTime,
+  getAppDatabase,
   getStoredRecords,
   pressControl,
   renderApp,
@@ -94,6 +97,16 @@ test("an edit that was interrupted by a restart updates the same record", async 
   await restartApp(services);
   await pressControl("Save");
   expect(await getStoredRecords(services)).toMatchObject([{ id: record.id, notes: "Edited" }]);
+});
+
+test("Edit never opens the draft of another record", async () => {
+  const services = await openDetail();
+  await saveDraft(
+    getAppDatabase(services),
+    createEditDraft(buildRecord({ notes: "Another" }), [], "."),
+  );
+  await pressControl("Edit");
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("After the concert");
 });
 
 test("a cancelled deletion keeps the record", async () => {

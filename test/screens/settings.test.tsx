@@ -20,7 +20,7 @@ test("feedback carries the versions and no diary content", async () => {
 
 test("feedback shows the address when there is no mail app", async () => {
   const { mailComposer } = await renderApp({ url: "/settings" });
-  jest.spyOn(mailComposer, "compose").mockResolvedValue(false);
+  jest.spyOn(mailComposer, "composeMail").mockResolvedValue(false);
   await pressControl("Send feedback");
   expect(screen.getByText("feedback@example.com")).toBeOnTheScreen();
 });
@@ -68,4 +68,10 @@ test("a chosen language applies at once, to the calendar too", async () => {
   await pressControl("Deutsch", "radio");
   await pressControl("Zurück");
   expect(screen.getByRole("button", { name: "Samstag, 23. Januar" })).toBeOnTheScreen();
+});
+
+test("system dialogs follow a forced color scheme", async () => {
+  const { systemAppearance } = await renderApp({ url: "/theme" });
+  await pressControl("Dark", "radio");
+  expect(systemAppearance.setColorScheme).toHaveBeenLastCalledWith("dark");
 });

@@ -66,9 +66,10 @@ export function createTestServices(options: ServiceOptions = {}) {
       }),
     },
     mailComposer: Object.assign(
-      { compose: async (draft: MailDraft) => mailDrafts.push(draft) > 0 },
+      { composeMail: async (draft: MailDraft) => mailDrafts.push(draft) > 0 },
       { drafts: mailDrafts },
     ),
     screenPrivacy: createFakeScreenPrivacy(),
+    systemAppearance: { setColorScheme: jest.fn() },
   } satisfies Services;
 }

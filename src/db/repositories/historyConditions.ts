@@ -140,18 +140,18 @@ function toExistsCondition({ table, sql, parameters }: TableCondition): SqlFragm
 
 /** Scans the index of the first of `tableConditions` and checks each row against the others. */
 function buildScan(tableConditions: TableCondition[], entryConditions: SqlFragment[]): HistoryScan {
-  const [leader = EVERY_RECORD, ...otherConditions] = tableConditions;
+  const [drivingCondition = EVERY_RECORD, ...otherConditions] = tableConditions;
   const source = {
     sql: `FROM (
-      SELECT start_at, ${RECORD_ID_COLUMNS[leader.table]} AS id, rating
-      FROM ${leader.table} WHERE ${leader.sql}
+      SELECT start_at, ${RECORD_ID_COLUMNS[drivingCondition.table]} AS id, rating
+      FROM ${drivingCondition.table} WHERE ${drivingCondition.sql}
     ) AS entry WHERE true`,
-    parameters: leader.parameters,
+    parameters: drivingCondition.parameters,
   };
   const checks = [...entryConditions, ...otherConditions.map(toExistsCondition)];
   return {
     ...joinFragments([source, ...checks], " AND "),
-    maxRowsPerRecord: leader.maxRowsPerRecord ?? 1,
+    maxRowsPerRecord: drivingCondition.maxRowsPerRecord ?? 1,
   };
 }
 

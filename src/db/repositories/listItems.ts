@@ -90,13 +90,9 @@ export async function updateListItem(
   );
 }
 
-export async function setListItemArchived(
-  database: Database,
-  itemId: string,
-  isArchived: boolean,
-): Promise<void> {
+export async function unarchiveListItem(database: Database, itemId: string): Promise<void> {
   await database.runTransaction((transaction) =>
-    transaction.run("UPDATE list_item SET archived = ? WHERE id = ?", [Number(isArchived), itemId]),
+    transaction.run("UPDATE list_item SET archived = 0 WHERE id = ?", [itemId]),
   );
 }
 

@@ -2,12 +2,21 @@ import { type ReactElement, useState } from "react";
 
 import { Chip } from "../../components/Chip";
 import { IconButton } from "../../components/IconButton";
-import { QueryView } from "../../components/QueryView";
+import { ReadError } from "../../components/QueryView";
 import { Screen } from "../../components/Screen";
 import { TitleHeader } from "../../components/ScreenHeader";
-import { getMonthOfDay, getMonthStart, type MonthKey } from "../../domain/dates";
+import { getDaySummaries } from "../../db/repositories/calendar";
+import {
+  getMonthOfDay,
+  getMonthRange,
+  getMonthStart,
+  getYearOfDay,
+  type MonthKey,
+} from "../../domain/dates";
+import { useDiaryQuery } from "../../hooks/useDiaryQuery";
 import { useFirstRecordStart } from "../../hooks/useFirstRecordStart";
 import { useSelectDay, useSelectedDay } from "../../hooks/useSelectedDay";
+import { useSession } from "../../hooks/useSession";
 import { useToday } from "../../hooks/useToday";
 import { useI18n } from "../../i18n";
 import { BackupReminderCard } from "../backup";
@@ -20,6 +29,7 @@ import { MonthSheet } from "./MonthSheet";
 
 export function CalendarScreen(): ReactElement {
   const { t, formatDate } = useI18n();
+  const { queryClient } = useSession();
   const today = useToday();
   const selectedDay = useSelectedDay() ?? today;
   const selectDay = useSelectDay();
@@ -27,13 +37,19 @@ export function CalendarScreen(): ReactElement {
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
   const month = getMonthOfDay(selectedDay);
   const currentMonth = getMonthOfDay(today);
+  const summariesQuery = useDiaryQuery(["daySummaries", month], (database) =>
+    getDaySummaries(database, getMonthRange(month)),
+  );
 
   function showMonth(targetMonth: MonthKey): void {
     selectDay(targetMonth < currentMonth ? `${targetMonth}-01` : today);
   }
 
   const header = (
-    <TitleHeader title={formatDate(getMonthStart(month), "month")} detail={month.slice(0, 4)}>
+    <TitleHeader
+      title={formatDate(getMonthStart(month), "month")}
+      detail={getYearOfDay(selectedDay)}
+    >
       {month === currentMonth ? (
         <StartTimerButton />
       ) : (
@@ -50,23 +66,26 @@ export function CalendarScreen(): ReactElement {
   return (
     <Screen header={header} hasTabBar>
       <TimerBar />
-      <MonthCard
-        today={today}
-        selectedDay={selectedDay}
-        onSelectDay={selectDay}
-        onShowMonth={showMonth}
-      />
-      <QueryView query={firstRecordQuery} skeletonHeights={[72]}>
-        {(firstRecordStart) =>
-          firstRecordStart === null ? (
+      <BackupReminderCard />
+      {firstRecordQuery.isError || summariesQuery.isError ? (
+        <ReadError onRetry={() => void queryClient.refetchQueries({ type: "active" })} />
+      ) : (
+        <>
+          <MonthCard
+            today={today}
+            selectedDay={selectedDay}
+            summaries={summariesQuery.data}
+            onSelectDay={selectDay}
+            onShowMonth={showMonth}
+          />
+          {firstRecordQuery.data === null ? (
             <EmptyDiary day={selectedDay} />
           ) : (
             <DayRecords day={selectedDay} />
-          )
-        }
-      </QueryView>
+          )}
+        </>
+      )}
       <LockOfferCard />
-      <BackupReminderCard />
       <MonthSheet
         isOpen={isMonthSheetOpen}
         selectedMonth={month}

@@ -5,17 +5,9 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
-import { ReadError } from "../../components/QueryView";
 import { RatingLegend } from "../../components/Rating";
-import { getDaySummaries } from "../../db/repositories/calendar";
-import {
-  type DayKey,
-  getMonthOfDay,
-  getMonthRange,
-  type MonthKey,
-  shiftMonth,
-} from "../../domain/dates";
-import { useDiaryQuery } from "../../hooks/useDiaryQuery";
+import { type DayKey, getMonthOfDay, type MonthKey, shiftMonth } from "../../domain/dates";
+import type { DaySummary } from "../../domain/record";
 import { useI18n } from "../../i18n";
 import { spacing } from "../../styles/tokens";
 import { DayCell, DayCellContext } from "./DayCell";
@@ -28,6 +20,8 @@ const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 interface MonthCardProps {
   today: DayKey;
   selectedDay: DayKey;
+  /** `undefined` while loading. */
+  summaries: Record<DayKey, DaySummary> | undefined;
   onSelectDay: (day: DayKey) => void;
   onShowMonth: (month: MonthKey) => void;
 }
@@ -35,26 +29,22 @@ interface MonthCardProps {
 export function MonthCard({
   today,
   selectedDay,
+  summaries,
   onSelectDay,
   onShowMonth,
 }: MonthCardProps): ReactElement {
   const { t, firstWeekday } = useI18n();
   const month = getMonthOfDay(selectedDay);
   const hasNextMonth = month < getMonthOfDay(today);
-  const query = useDiaryQuery(["daySummaries", month], (database) =>
-    getDaySummaries(database, getMonthRange(month)),
-  );
 
   function moveMonth(monthOffset: number): void {
     onShowMonth(shiftMonth(month, monthOffset));
   }
 
-  if (query.isError) return <ReadError onRetry={() => void query.refetch()} />;
-
   return (
     <Card style={styles.card}>
       <MonthSwipe hasNextMonth={hasNextMonth} onSwipe={moveMonth}>
-        <DayCellContext value={{ summaries: query.data, today, selectedDay, onSelectDay }}>
+        <DayCellContext value={{ summaries, today, selectedDay, onSelectDay }}>
           {/* The library reads the month and the first weekday only when it mounts. */}
           <Calendar
             key={`${month}-${firstWeekday}`}

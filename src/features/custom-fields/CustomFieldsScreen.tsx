@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { DiscardDialog } from "../../components/DiscardDialog";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { QueryView } from "../../components/QueryView";
@@ -20,8 +21,10 @@ import { FieldForm } from "./FieldForm";
 import { FieldList } from "./FieldList";
 
 interface Dialog {
-  action: "create" | "edit" | "delete";
-  field: CustomFieldDefinition;
+  action: "edit" | "discard" | "delete";
+  initialField: CustomFieldDefinition;
+  /** Outlives the form, so a canceled dialog returns to what was typed. */
+  draft: CustomFieldDefinition;
 }
 
 export function CustomFieldsScreen(): ReactElement {
@@ -33,10 +36,19 @@ export function CustomFieldsScreen(): ReactElement {
   const [dialog, setDialog] = useState<Dialog | null>(null);
   const fields = query.data ?? [];
   const closeDialog = (): void => setDialog(null);
+  const storedField = fields.find(({ id }) => id === dialog?.draft.id);
+  const isChanged = JSON.stringify(dialog?.draft) !== JSON.stringify(dialog?.initialField);
+
+  function setAction(action: Dialog["action"]): void {
+    setDialog(dialog && { ...dialog, action });
+  }
+
+  function openForm(field: CustomFieldDefinition): void {
+    setDialog({ action: "edit", initialField: field, draft: field });
+  }
 
   function startField(template: FieldTemplate = { label: "", type: "text" }): void {
-    const field = { ...template, id: crypto.createUuid() };
-    runAsMember(() => setDialog({ action: "create", field }));
+    runAsMember(() => openForm({ ...template, id: crypto.createUuid() }));
   }
 
   const header = (
@@ -54,7 +66,7 @@ export function CustomFieldsScreen(): ReactElement {
           fields.length === 0 ? (
             <EmptyFields onAdd={startField} />
           ) : (
-            <FieldList fields={fields} onSelect={(field) => setDialog({ action: "edit", field })} />
+            <FieldList fields={fields} onSelect={openForm} />
           )
         }
       </QueryView>
@@ -68,22 +80,28 @@ export function CustomFieldsScreen(): ReactElement {
         />
       )}
       <Sheet
-        isOpen={dialog?.action === "create" || dialog?.action === "edit"}
-        title={t(dialog?.action === "create" ? "customFields.newTitle" : "customFields.editTitle")}
-        onClose={closeDialog}
+        isOpen={dialog?.action === "edit"}
+        title={t(storedField ? "customFields.editTitle" : "customFields.newTitle")}
+        onClose={isChanged ? () => setAction("discard") : closeDialog}
       >
         {dialog && (
           <FieldForm
-            field={dialog.field}
-            isNew={dialog.action === "create"}
+            draft={dialog.draft}
+            isNew={!storedField}
             allFields={fields}
+            onChange={(draft) => setDialog({ ...dialog, draft })}
             onSaved={closeDialog}
-            onDelete={() => setDialog({ ...dialog, action: "delete" })}
+            onDelete={() => setAction("delete")}
           />
         )}
       </Sheet>
+      <DiscardDialog
+        isOpen={dialog?.action === "discard"}
+        onConfirm={closeDialog}
+        onCancel={() => setAction("edit")}
+      />
       <DeleteFieldDialog
-        field={fields.find(({ id }) => dialog?.action === "delete" && id === dialog.field.id)}
+        field={dialog?.action === "delete" ? storedField : undefined}
         onClose={closeDialog}
       />
     </Screen>

@@ -14,21 +14,21 @@ import { useI18n } from "../../i18n";
 import { getNameError } from "../../i18n/nameError";
 
 interface FieldFormProps {
-  field: CustomFieldDefinition;
+  draft: CustomFieldDefinition;
   isNew: boolean;
   allFields: CustomFieldDefinition[];
+  onChange: (draft: CustomFieldDefinition) => void;
   onSaved: () => void;
   onDelete: () => void;
 }
 
 export function FieldForm(props: FieldFormProps): ReactElement {
-  const { field, isNew, allFields, onSaved, onDelete } = props;
+  const { draft, isNew, allFields, onChange, onSaved, onDelete } = props;
+  const { label, type } = draft;
   const { t } = useI18n();
-  const [label, setLabel] = useState(field.label);
-  const [type, setType] = useState(field.type);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const mutation = useDiaryMutation(saveCustomField);
-  const otherFields = allFields.filter(({ id }) => id !== field.id);
+  const otherFields = allFields.filter(({ id }) => id !== draft.id);
   const validation = validateName(
     label,
     otherFields.map((other) => ({ name: other.label })),
@@ -38,18 +38,18 @@ export function FieldForm(props: FieldFormProps): ReactElement {
   function submitForm(): void {
     setHasSubmitted(true);
     if (validation.status !== "valid") return;
-    mutation.mutate({ id: field.id, label: validation.name, type }, { onSuccess: onSaved });
+    mutation.mutate({ id: draft.id, label: validation.name, type }, { onSuccess: onSaved });
   }
 
   return (
     <>
       <TextField
         label={t("common.itemName.label")}
-        autoFocus={field.label === ""}
+        autoFocus={label === ""}
         enterKeyHint="done"
         value={label}
         error={isErrorShown ? getNameError(t, validation) : undefined}
-        onChangeText={setLabel}
+        onChangeText={(text) => onChange({ ...draft, label: text })}
       />
       {isNew && (
         <Section title={t("customFields.typeLabel")}>
@@ -60,7 +60,7 @@ export function FieldForm(props: FieldFormProps): ReactElement {
               label: t(`customFields.types.${value}`),
             }))}
             selectedValue={type}
-            onSelect={setType}
+            onSelect={(value) => onChange({ ...draft, type: value })}
           />
           <Text variant="caption" color="textMuted" align="center">
             {t("customFields.typeHint")}

@@ -8,8 +8,9 @@ import { FieldError } from "../../components/FieldError";
 import { IconBadge } from "../../components/IconBadge";
 import { useMembershipAccess } from "../../hooks/useMembershipAccess";
 import { useI18n } from "../../i18n";
+import type { PermissionState } from "../../services/health";
 import { useMembershipGate } from "../membership";
-import { type PermissionState, usePermissionRequest } from "./useHealthPermission";
+import { usePermissionRequest } from "./useHealthPermission";
 import { useHealthSettings } from "./useHealthSettings";
 
 /** Anyone can review a permission that exists; only a member is asked for a new one. */

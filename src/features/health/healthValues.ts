@@ -9,13 +9,13 @@ export type HealthValues = Partial<Record<BodyField, number>>;
 
 export type DraftWindow = Pick<RecordDraft, "startAt" | "durationMin">;
 
-export interface TimeRange {
+export interface DateRange {
   from: Date;
   to: Date;
 }
 
 /** Returns the time that the record covers, or `null` while its duration is invalid. */
-export function getDraftRange(draft: RecordDraft): TimeRange | null {
+export function getDraftRange(draft: RecordDraft): DateRange | null {
   const durationMin = getDraftDuration(draft);
   if (durationMin === null) return null;
   const from = new Date(draft.startAt);

@@ -1,5 +1,5 @@
 import type { Health, HealthPermission } from "../../services/health";
-import { type HealthValues, summarizeSamples, type TimeRange } from "./healthValues";
+import { type HealthValues, summarizeSamples, type DateRange } from "./healthValues";
 
 export type HealthResult =
   | { status: "read"; values: HealthValues }
@@ -9,7 +9,7 @@ export type HealthResult =
 export async function readHealth(
   health: Pick<Health, "readSamples">,
   requestPermission: () => Promise<HealthPermission>,
-  range: TimeRange | null,
+  range: DateRange | null,
 ): Promise<HealthResult> {
   if (range === null) return { status: "noDuration" };
   const permission = await requestPermission();

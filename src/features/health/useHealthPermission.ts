@@ -3,10 +3,8 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useLifecycleListener } from "../../hooks/useLifecycleListener";
 import { useServices } from "../../hooks/useServices";
 import { useSession } from "../../hooks/useSession";
-import type { HealthPermission } from "../../services/health";
+import type { HealthPermission, PermissionState } from "../../services/health";
 import { useLockSuspension } from "../lock";
-
-export type PermissionState = HealthPermission | "notRequested";
 
 const QUERY_KEY = ["healthPermission"];
 

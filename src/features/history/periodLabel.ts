@@ -1,4 +1,4 @@
-import { getDayStart, getMonthOfDay, shiftDay, shiftMonth } from "../../domain/dates";
+import { getDayStart, getMonthOfDay, getYearOfDay, shiftDay, shiftMonth } from "../../domain/dates";
 import type { HistoryFilter } from "../../domain/historyFilter";
 import type { I18n } from "../../i18n";
 
@@ -7,7 +7,7 @@ export function formatPeriodLabel(
   { t, formatDate }: I18n,
   { firstDay, lastDay }: NonNullable<HistoryFilter["period"]>,
 ): string {
-  const year = firstDay.slice(0, 4);
+  const year = getYearOfDay(firstDay);
   const month = getMonthOfDay(firstDay);
   if (firstDay === `${year}-01-01` && lastDay === `${year}-12-31`) return year;
   if (firstDay === `${month}-01` && shiftDay(lastDay, 1) === `${shiftMonth(month, 1)}-01`) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { DiscardDialog } from "../../components/DiscardDialog";
 import { Sheet } from "../../components/Sheet";
 import { useI18n } from "../../i18n";
 import { DeleteItemDialog } from "./DeleteItemDialog";
@@ -21,12 +21,8 @@ export function ItemSheets({ editor }: { editor: ItemEditor }): ReactElement {
       >
         <ItemForm editor={editor} />
       </Sheet>
-      <ConfirmDialog
+      <DiscardDialog
         isOpen={phase === "confirmingDiscard"}
-        title={t("editor.discardTitle")}
-        message={t("editor.discardMessage")}
-        confirmLabel={t("common.discard")}
-        cancelLabel={t("editor.keepEditing")}
         onConfirm={() => setPhase("closed")}
         onCancel={() => setPhase("editing")}
       />

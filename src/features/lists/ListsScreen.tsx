@@ -10,7 +10,7 @@ import { ScreenFrame } from "../../components/ScreenFrame";
 import { BackHeader } from "../../components/ScreenHeader";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { StateView } from "../../components/StateView";
-import { setListItemArchived } from "../../db/repositories/listItems";
+import { unarchiveListItem } from "../../db/repositories/listItems";
 import { LIST_KINDS, type ListKind } from "../../domain/listItem";
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { useDiaryMutation } from "../../hooks/useDiaryMutation";
@@ -35,9 +35,7 @@ export function ListsScreen(): ReactElement {
   const query = useListItems();
   const items = query.data?.filter((item) => item.kind === kind) ?? [];
   const editor = useItemEditor(kind, items);
-  const unarchiveMutation = useDiaryMutation((database, itemId: string) =>
-    setListItemArchived(database, itemId, false),
-  );
+  const unarchiveMutation = useDiaryMutation(unarchiveListItem);
 
   const header = (
     <>

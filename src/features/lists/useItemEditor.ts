@@ -3,7 +3,7 @@ import { useState } from "react";
 import {
   addListItem,
   deleteListItem,
-  setListItemArchived,
+  unarchiveListItem,
   updateListItem,
 } from "../../db/repositories/listItems";
 import { type CountedListItem, getDefaultItemColor, type ListKind } from "../../domain/listItem";
@@ -25,6 +25,7 @@ interface EditorState {
   /** `null` for a new item. */
   storedItem: CountedListItem | null;
   draft: ItemDraft;
+  initialDraft: ItemDraft;
   hasSubmitted: boolean;
 }
 
@@ -35,7 +36,7 @@ export interface ItemEditor extends EditorState {
   openEditor: (storedItem: CountedListItem | null) => void;
   setPhase: (phase: EditorPhase) => void;
   updateDraft: (changes: Partial<ItemDraft>) => void;
-  /** Closes the form, after a confirmation if the name was changed. */
+  /** Closes the form, after a confirmation if the draft was changed. */
   requestClose: () => void;
   /** Saves the draft with the given archived state, or shows the form with its errors. */
   saveDraft: (isArchived: boolean) => void;
@@ -50,7 +51,8 @@ function createState(
   itemCount: number,
 ): EditorState {
   const values = storedItem ?? { name: "", color: getDefaultItemColor(itemCount), emoji: null };
-  return { phase, storedItem, draft: toItemDraft(values), hasSubmitted: false };
+  const draft = toItemDraft(values);
+  return { phase, storedItem, draft, initialDraft: draft, hasSubmitted: false };
 }
 
 /** `items` are all the items of `kind`. */
@@ -66,9 +68,7 @@ export function useItemEditor(kind: ListKind, items: CountedListItem[]): ItemEdi
       ? updateListItem(database, { ...values, id: storedItem.id })
       : addListItem(database, { ...values, id: crypto.createUuid(), kind }),
   );
-  const unarchiveMutation = useDiaryMutation((database, itemId: string) =>
-    setListItemArchived(database, itemId, false),
-  );
+  const unarchiveMutation = useDiaryMutation(unarchiveListItem);
   const deleteMutation = useDiaryMutation(deleteListItem);
 
   function setPhase(phase: EditorPhase): void {
@@ -98,9 +98,12 @@ export function useItemEditor(kind: ListKind, items: CountedListItem[]): ItemEdi
         hasSubmitted: false,
       })),
     requestClose: () =>
-      setPhase(draft.name.trim() === (storedItem?.name ?? "") ? "closed" : "confirmingDiscard"),
+      setPhase(
+        JSON.stringify(draft) === JSON.stringify(state.initialDraft)
+          ? "closed"
+          : "confirmingDiscard",
+      ),
     saveDraft(isArchived) {
-      if (saveMutation.isPending) return;
       if (!validation.values) {
         haptics.playEffect("error");
         setState((current) => ({ ...current, phase: "editing", hasSubmitted: true }));

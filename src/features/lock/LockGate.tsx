@@ -30,7 +30,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     void store.actions.loadCredentials();
     // The state can change between the first render and this subscription.
     store.actions.changeLifecycle(appLifecycle.getState());
-    return appLifecycle.subscribe(store.actions.changeLifecycle);
+    return appLifecycle.subscribeToState(store.actions.changeLifecycle);
   }, [store, appLifecycle]);
 
   useEffect(() => {

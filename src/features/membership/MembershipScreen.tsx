@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 
-import { navigateBack } from "../../hooks/navigation";
+import { navigateBack } from "../../components/navigation";
 import { ActiveMembership } from "./ActiveMembership";
 import { Paywall } from "./Paywall";
 import { useMembership } from "./useMembership";

@@ -33,15 +33,15 @@ export function OfferOption(props: OfferOptionProps): ReactElement {
       style={[styles.option, isSelected && styles.selected]}
     >
       <SelectionMark isChecked={isSelected} />
-      <View style={styles.texts}>
-        <View style={styles.plan}>
-          <Text variant="bodyStrong">{name}</Text>
-          <Text variant="caption" color="textMuted">
-            {renewal}
-          </Text>
-        </View>
-        <Text variant="bodyStrong">{offer.price}</Text>
+      <View style={styles.plan}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption" color="textMuted">
+          {renewal}
+        </Text>
       </View>
+      <Text variant="bodyStrong" align="right" style={styles.price}>
+        {offer.price}
+      </Text>
     </Touchable>
   );
 }
@@ -60,13 +60,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: spacing.sm,
   },
   selected: { borderColor: theme.colors.primary },
-  texts: {
-    alignItems: "center",
-    columnGap: spacing.md,
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-  },
-  plan: { flexShrink: 1 },
+  plan: { flex: 1 },
+  price: { maxWidth: "45%" },
 }));

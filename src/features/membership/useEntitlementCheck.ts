@@ -12,7 +12,7 @@ export function useEntitlementCheck(): void {
   useEffect(() => {
     const { applyEntitlement, checkEntitlement } = entitlementStore.getState();
     void checkEntitlement(billing);
-    return billing.subscribe((entitlement) => void applyEntitlement(entitlement));
+    return billing.subscribeToEntitlement((entitlement) => void applyEntitlement(entitlement));
   }, [billing, entitlementStore]);
 
   useLifecycleListener((state) => {

@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Button } from "../../components/Button";
+import { CalendarButton } from "../../components/CalendarButton";
 import { EmptyState } from "../../components/EmptyState";
 import { Logo } from "../../components/Logo";
 import { Screen } from "../../components/Screen";
@@ -16,11 +15,7 @@ export function NotFoundScreen(): ReactElement {
         title={t("common.notFound.title")}
         message={t("common.notFound.message")}
       >
-        <Button
-          size="small"
-          label={t("common.notFound.action")}
-          onPress={() => router.dismissTo("/")}
-        />
+        <CalendarButton size="small" />
       </EmptyState>
     </Screen>
   );

@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Button } from "../../components/Button";
+import { CalendarButton } from "../../components/CalendarButton";
 import { EmptyState } from "../../components/EmptyState";
 import { IconBadge } from "../../components/IconBadge";
 import { useI18n } from "../../i18n";
@@ -14,11 +13,7 @@ export function MissingRecord(): ReactElement {
       title={t("record.missingTitle")}
       message={t("record.missingMessage")}
     >
-      <Button
-        size="small"
-        label={t("common.notFound.action")}
-        onPress={() => router.dismissTo("/")}
-      />
+      <CalendarButton size="small" />
     </EmptyState>
   );
 }

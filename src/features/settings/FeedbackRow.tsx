@@ -13,7 +13,7 @@ export function FeedbackRow(): ReactElement {
   const [isAddressShown, setIsAddressShown] = useState(false);
 
   async function composeFeedback(): Promise<void> {
-    const hasOpened = await mailComposer.compose({
+    const hasOpened = await mailComposer.composeMail({
       recipient: appInfo.feedbackAddress,
       subject: t("settings.feedback.subject"),
       body: `\n\n${t("settings.version", { version: appInfo.appVersion })}\n${appInfo.systemVersion}`,

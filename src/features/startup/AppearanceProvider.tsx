@@ -4,6 +4,7 @@ import { useColorScheme } from "react-native";
 import { UnistylesRuntime } from "react-native-unistyles";
 
 import type { Settings } from "../../domain/settings";
+import { useServices } from "../../hooks/useServices";
 import { createI18n, I18nContext } from "../../i18n";
 import { type ThemeKey, themes } from "../../styles/themes";
 import { useDeviceLocale } from "./useDeviceLocale";
@@ -19,6 +20,7 @@ export function AppearanceProvider({
   colorScheme,
   children,
 }: AppearanceProviderProps): ReactElement {
+  const { systemAppearance } = useServices();
   const deviceLocale = useDeviceLocale();
   const i18n = useMemo(() => createI18n(language, deviceLocale), [language, deviceLocale]);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -29,6 +31,11 @@ export function AppearanceProvider({
     UnistylesRuntime.setTheme(themeKey);
     UnistylesRuntime.setRootViewBackgroundColor(themes[themeKey].colors.background);
   }, [themeKey]);
+
+  useLayoutEffect(
+    () => systemAppearance.setColorScheme(colorScheme),
+    [systemAppearance, colorScheme],
+  );
 
   return (
     <I18nContext value={i18n}>

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
-import { type DayKey, getDayStart } from "../../domain/dates";
-import { getYearOfDay, type Period } from "../../domain/period";
+import { type DayKey, getDayStart, getYearOfDay } from "../../domain/dates";
+import { type Period } from "../../domain/period";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { type I18n, useI18n } from "../../i18n";
 import { sizes, spacing } from "../../styles/tokens";

@@ -1,9 +1,9 @@
 import { type ReactElement, useDeferredValue } from "react";
 
+import { openFilteredRecords } from "../../components/navigation";
 import type { DayKey } from "../../domain/dates";
 import type { HistoryFilter } from "../../domain/historyFilter";
 import type { Statistics } from "../../domain/statistics";
-import { openFilteredRecords } from "../../hooks/navigation";
 import { PartnerCard, ProtectionCard } from "./cards/ShareCards";
 import { SummaryCards } from "./cards/SummaryCards";
 import { TimeOfDayCard } from "./cards/TimeOfDayCard";

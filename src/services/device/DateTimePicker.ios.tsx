@@ -16,6 +16,8 @@ export function DeviceDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   return (
     <NativeDateTimePicker
+      // The picker keeps its intrinsic width, which can exceed the card's padding.
+      style={{ alignSelf: "center" }}
       mode={mode}
       display={mode === "date" ? "inline" : "spinner"}
       value={value}

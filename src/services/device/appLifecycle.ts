@@ -15,7 +15,7 @@ export function createDeviceAppLifecycle(): AppLifecycle {
   void SplashScreen.preventAutoHideAsync();
   return {
     getState: () => toLifecycleState(AppState.currentState),
-    subscribe(listener) {
+    subscribeToState(listener) {
       const subscription = AppState.addEventListener("change", (status) =>
         listener(toLifecycleState(status)),
       );

@@ -70,7 +70,7 @@ async function runPurchaseFlow(
   }
 }
 
-function subscribe(listener: (entitlement: Entitlement) => void): () => void {
+function subscribeToEntitlement(listener: (entitlement: Entitlement) => void): () => void {
   const subscription = StoreBilling.addListener("onPurchasesChange", () => {
     // A failed query reports nothing; the next foreground check finds the change.
     getEntitlement().then(listener, () => undefined);
@@ -101,5 +101,12 @@ export function createDeviceBilling(): Billing {
     }
   }
 
-  return { getOffers, buy, restore, getEntitlement, subscribe, openSubscriptionManagement };
+  return {
+    getOffers,
+    buy,
+    restore,
+    getEntitlement,
+    subscribeToEntitlement,
+    openSubscriptionManagement,
+  };
 }

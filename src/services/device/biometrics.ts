@@ -21,7 +21,10 @@ async function getKind(): Promise<BiometricKind | null> {
   return types.includes(AuthenticationType.FINGERPRINT) ? "fingerprint" : "face";
 }
 
-async function authenticate({ message, cancelLabel }: AuthenticationPrompt): Promise<boolean> {
+async function authenticateBiometric({
+  message,
+  cancelLabel,
+}: AuthenticationPrompt): Promise<boolean> {
   try {
     const result = await authenticateAsync({
       promptMessage: message,
@@ -54,7 +57,7 @@ async function authenticateDeviceOwner({
 export function createDeviceBiometrics(): Biometrics {
   return {
     getKind,
-    authenticate,
+    authenticateBiometric,
     createEnrollmentToken,
     hasEnrollmentChanged,
     authenticateDeviceOwner,

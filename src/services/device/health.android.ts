@@ -10,7 +10,7 @@ import {
 } from "react-native-health-connect";
 
 import { MINUTE_MS } from "../../domain/dates";
-import type { Health, HealthPermission, HealthSamples } from "../health";
+import type { Health, HealthPermission, HealthSamples, PermissionState } from "../health";
 
 const RECORD_TYPES = ["HeartRate", "ActiveCaloriesBurned"] as const;
 type HealthRecordType = (typeof RECORD_TYPES)[number];
@@ -87,7 +87,7 @@ export function createDeviceHealth(): Health {
   let hasRequested = false;
   let activeRequest: Promise<HealthPermission> | null = null;
 
-  async function getPermission(): Promise<HealthPermission | "notRequested"> {
+  async function getPermission(): Promise<PermissionState> {
     if (!(await initializeClient())) return "unavailable";
     if (await hasReadAccess()) return "granted";
     return hasRequested ? "denied" : "notRequested";

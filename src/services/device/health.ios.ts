@@ -2,7 +2,7 @@ import { openURL } from "expo-linking";
 import { NativeModules } from "react-native";
 
 import { MINUTE_MS } from "../../domain/dates";
-import type { Health, HealthPermission, HealthSamples } from "../health";
+import type { Health, HealthPermission, HealthSamples, PermissionState } from "../health";
 
 type Callback<Result> = (error: { message: string } | null, result: Result) => void;
 
@@ -55,7 +55,7 @@ function parseTimestamp(timestamp: string): number {
   return Date.parse(timestamp.replace(/([+-]\d{2})(\d{2})$/, "$1:$2"));
 }
 
-async function getPermission(): Promise<HealthPermission | "notRequested"> {
+async function getPermission(): Promise<PermissionState> {
   if (!(await isHealthKitAvailable())) return "unavailable";
   // The status describes write access, so it shows only whether the user has answered a request.
   const { permissions } = await callHealthKit<{ permissions: { read: number[] } }>(

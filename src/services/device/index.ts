@@ -14,6 +14,7 @@ import { createDeviceLocalization } from "./localization";
 import { createDeviceMailComposer } from "./mailComposer";
 import { createDeviceScreenPrivacy } from "./screenPrivacy";
 import { createDeviceSecretStorage } from "./secretStorage";
+import { createDeviceSystemAppearance } from "./systemAppearance";
 
 /** `storageName` names the database directory and prefixes the secrets. */
 export function createDeviceServices(storageName: string): Services {
@@ -33,5 +34,6 @@ export function createDeviceServices(storageName: string): Services {
     mailComposer: createDeviceMailComposer(),
     screenPrivacy: createDeviceScreenPrivacy(),
     secretStorage: createDeviceSecretStorage(storageName),
+    systemAppearance: createDeviceSystemAppearance(),
   };
 }

@@ -13,7 +13,7 @@ async function openMailtoUrl({ recipient, subject, body }: MailDraft): Promise<b
   }
 }
 
-async function compose(draft: MailDraft): Promise<boolean> {
+async function composeMail(draft: MailDraft): Promise<boolean> {
   try {
     await composeAsync({ recipients: [draft.recipient], subject: draft.subject, body: draft.body });
     return true;
@@ -24,5 +24,5 @@ async function compose(draft: MailDraft): Promise<boolean> {
 }
 
 export function createDeviceMailComposer(): MailComposer {
-  return { compose };
+  return { composeMail };
 }

@@ -6,7 +6,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { IconBadge } from "../../../components/IconBadge";
 import { Text } from "../../../components/Text";
-import { toDayKey } from "../../../domain/dates";
+import { getYearOfDay, toDayKey } from "../../../domain/dates";
 import { useSetting } from "../../../hooks/useSettings";
 import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
@@ -21,7 +21,7 @@ function useLastExportText(): string {
   if (lastExportedAt === null) return t("backup.summary.neverExported");
 
   const exportDate = new Date(lastExportedAt);
-  const isCurrentYear = toDayKey(exportDate).slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYearOfDay(toDayKey(exportDate)) === getYearOfDay(today);
   const date = formatDate(exportDate, isCurrentYear ? "dayMonthShort" : "dayMonthYearShort");
   const exportText = t("backup.summary.exported", { date });
   return count ? `${exportText} · ${t("backup.summary.recordsSince", { count })}` : exportText;

@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Button } from "../../../components/Button";
+import { CalendarButton } from "../../../components/CalendarButton";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconBadge } from "../../../components/IconBadge";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
@@ -16,9 +15,7 @@ export function DoneStep({ recordCount }: { recordCount: number }): ReactElement
       : t("backup.import.doneTitle", { count: recordCount });
   useAnnouncement(title);
   return (
-    <ImportFrame
-      footer={<Button label={t("common.notFound.action")} onPress={() => router.dismissTo("/")} />}
-    >
+    <ImportFrame footer={<CalendarButton />}>
       <EmptyState
         illustration={<IconBadge icon="check-circle" size={56} />}
         title={title}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,8 +6,8 @@ import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
+import { VirtualizedListGroup } from "../../../components/VirtualizedListGroup";
 import { useI18n } from "../../../i18n";
-import { corners, spacing } from "../../../styles/tokens";
 
 /** Up to this many entries, the sheet is as tall as its content. */
 const MAX_STATIC_ENTRY_COUNT = 8;
@@ -49,15 +48,7 @@ export function DetailRow<Entry>(props: DetailRowProps<Entry>): ReactElement | n
           </Text>
         )}
         {isVirtualized ? (
-          <View style={styles.card}>
-            <FlashList
-              data={entries}
-              tabIndex={0}
-              style={{ marginTop: -1 }}
-              contentContainerStyle={{ paddingHorizontal: spacing.lg }}
-              renderItem={({ item }) => renderEntry(item)}
-            />
-          </View>
+          <VirtualizedListGroup items={entries} renderRow={renderEntry} tabIndex={0} />
         ) : (
           <ListGroup>
             {entries.map((entry, index) => (
@@ -70,7 +61,6 @@ export function DetailRow<Entry>(props: DetailRowProps<Entry>): ReactElement | n
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   hint: { flexShrink: 0 },
-  card: { ...corners.card, backgroundColor: theme.colors.surface, flex: 1, overflow: "hidden" },
-}));
+});

@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "../../../components/Card";
 import { Chip, ChipRow } from "../../../components/Chip";
+import { openFilteredRecords } from "../../../components/navigation";
 import { Text } from "../../../components/Text";
 import { DETAIL_KINDS, formatItemName, type ItemLabel } from "../../../domain/listItem";
-import { openFilteredRecords } from "../../../hooks/navigation";
 import { useI18n } from "../../../i18n";
 import { spacing } from "../../../styles/tokens";
 

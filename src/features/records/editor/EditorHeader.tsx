@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "../../../components/IconButton";
+import { navigateBack } from "../../../components/navigation";
 import { TitleHeader } from "../../../components/ScreenHeader";
-import { navigateBack } from "../../../hooks/navigation";
 import { useI18n } from "../../../i18n";
 
 export function EditorHeader({ isEditing }: { isEditing: boolean }): ReactElement {

@@ -5,7 +5,7 @@ import { FieldError, WriteError } from "../../../components/FieldError";
 import { ItemChecklist } from "../../../components/ItemChecklist";
 import { Notice } from "../../../components/Notice";
 import { SearchField } from "../../../components/SearchField";
-import { addListItem, setListItemArchived } from "../../../db/repositories/listItems";
+import { addListItem, unarchiveListItem } from "../../../db/repositories/listItems";
 import { type ListItem, type ListKind, validateName } from "../../../domain/listItem";
 import { useDiaryMutation } from "../../../hooks/useDiaryMutation";
 import { useServices } from "../../../hooks/useServices";
@@ -34,9 +34,7 @@ export function ItemPicker(props: ItemPickerProps): ReactElement {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [hasSuggestions] = useState(choices.length === 0);
   const addMutation = useDiaryMutation(addListItem);
-  const unarchiveMutation = useDiaryMutation((database, id: string) =>
-    setListItemArchived(database, id, false),
-  );
+  const unarchiveMutation = useDiaryMutation(unarchiveListItem);
 
   const validation = validateName(text, allItems);
   const existingItem = validation.status === "duplicate" ? validation.existingItem : null;
@@ -55,7 +53,6 @@ export function ItemPicker(props: ItemPickerProps): ReactElement {
   }
 
   function addItem(name: string): void {
-    if (addMutation.isPending) return;
     const id = crypto.createUuid();
     addMutation.mutate({ id, kind, name }, { onSuccess: () => selectAddedItem(id) });
   }

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { Button } from "../../../components/Button";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { DiscardDialog } from "../../../components/DiscardDialog";
 import { WriteError } from "../../../components/FieldError";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
@@ -74,12 +74,8 @@ export function RecordForm({ setup, items, fields }: RecordFormProps): ReactElem
           onPress={() => setDialog("delete")}
         />
       )}
-      <ConfirmDialog
+      <DiscardDialog
         isOpen={openDialog === "discard"}
-        title={t("editor.discardTitle")}
-        message={t("editor.discardMessage")}
-        confirmLabel={t("common.discard")}
-        cancelLabel={t("editor.keepEditing")}
         onConfirm={form.discardDraft}
         onCancel={() => setDialog(null)}
       />

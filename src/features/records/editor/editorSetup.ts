@@ -42,8 +42,8 @@ async function createDraftForParameters(
 }
 
 /**
- * Decides what the editor opens with. An unsaved draft wins over `parameters`, so that nothing
- * overwrites it. Resolves with `null` when `parameters.id` names no record.
+ * Decides what the editor opens with. An unsaved draft is resumed unless `parameters.id` names
+ * another record. Resolves with `null` when `parameters.id` names no record.
  */
 export async function loadEditorSetup(
   reader: SqlReader,
@@ -51,7 +51,7 @@ export async function loadEditorSetup(
   parameters: EditorParameters,
 ): Promise<EditorSetup | null> {
   const unsavedDraft = await getDraft(reader);
-  if (unsavedDraft) {
+  if (unsavedDraft && (parameters.id === undefined || parameters.id === unsavedDraft.recordId)) {
     const storedRecord = await getRecord(reader, unsavedDraft.recordId);
     // "Now" referred to the time of typing.
     return { initialDraft: { ...unsavedDraft, startPreset: null }, storedRecord, isRestored: true };

@@ -1,4 +1,4 @@
-import { router, useSegments } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { getDraft } from "../../../db/repositories/draft";
@@ -6,14 +6,15 @@ import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
 
 /** Reopens the editor once per launch when the process ended with an unsaved draft. */
 export function useDraftRecovery(): void {
-  const lastSegment = useSegments().at(-1);
+  const pathname = usePathname();
   const { data: draft } = useDiaryQuery(["launchDraft"], getDraft, { staleTime: "static" });
 
-  const openEditor = useEffectEvent(() => {
-    if (lastSegment !== "new" && lastSegment !== "edit") router.navigate("/record/new");
+  const openEditor = useEffectEvent((recordId: string) => {
+    const isDraftOpen = pathname === "/record/new" || pathname === `/record/${recordId}/edit`;
+    if (!isDraftOpen) router.navigate("/record/new");
   });
 
   useEffect(() => {
-    if (draft) openEditor();
+    if (draft) openEditor(draft.recordId);
   }, [draft]);
 }

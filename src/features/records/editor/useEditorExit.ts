@@ -2,7 +2,7 @@ import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent } from "react";
 
-import { navigateBack } from "../../../hooks/navigation";
+import { navigateBack } from "../../../components/navigation";
 import type { EditorParameters } from "./editorSetup";
 import type { FormOutcome } from "./useRecordForm";
 

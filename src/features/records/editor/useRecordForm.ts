@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { deleteDraft } from "../../../db/repositories/draft";
 import { deleteRecord, saveRecord } from "../../../db/repositories/records";
@@ -50,11 +50,12 @@ export function useRecordForm(setup: EditorSetup, fields: CustomField[]): Record
   const [validatedAt, setValidatedAt] = useState(() => clock.getNow());
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [outcome, setOutcome] = useState<FormOutcome | null>(null);
-  // A ref, because a second tap can arrive before a state change has rendered.
-  const isSavingRef = useRef(false);
 
+  // A timer's draft holds its end time, which nothing else stores.
   const isChanged =
-    setup.isRestored || JSON.stringify(draft) !== JSON.stringify(setup.initialDraft);
+    setup.isRestored ||
+    draft.isFromTimer ||
+    JSON.stringify(draft) !== JSON.stringify(setup.initialDraft);
   const { runFinalWrite } = useDraftPersistence(isChanged ? draft : null);
   const deleteMutation = useDiaryMutation(deleteRecord);
   const saveMutation = useDiaryMutation((_database, record: DiaryRecord) =>
@@ -67,7 +68,7 @@ export function useRecordForm(setup: EditorSetup, fields: CustomField[]): Record
   }
 
   function submitForm(): DraftErrors | null {
-    if (isSavingRef.current) return null;
+    if (outcome !== null) return null;
     const now = clock.getNow();
     const validation = validateAt(now);
     setValidatedAt(now);
@@ -76,15 +77,11 @@ export function useRecordForm(setup: EditorSetup, fields: CustomField[]): Record
       haptics.playEffect("error");
       return validation.errors;
     }
-    isSavingRef.current = true;
     saveMutation.mutate(validation.record, {
       onSuccess() {
         haptics.playEffect("success");
         selectDay(toDayKey(new Date(draft.startAt)));
         setOutcome("saved");
-      },
-      onError() {
-        isSavingRef.current = false;
       },
     });
     return null;

@@ -120,7 +120,13 @@ export function SummaryCards({ summary }: { summary: Summary }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  card: (flexBasis: number) => ({ flexBasis, flexGrow: 1, gap: 0, paddingVertical: 14 }),
+  card: (flexBasis: number) => ({
+    flexBasis,
+    flexGrow: 1,
+    gap: 0,
+    justifyContent: "space-between",
+    paddingVertical: 14,
+  }),
   figure: { alignItems: "baseline", columnGap: spacing.xs, flexDirection: "row", flexWrap: "wrap" },
   unit: { flexGrow: 1 },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { RatingLegend } from "../../../components/Rating";
-import { type DayKey, getMonthOfDay, toMonthKey } from "../../../domain/dates";
-import { getYearOfDay, listMonthStarts, type Period } from "../../../domain/period";
+import { type DayKey, getMonthOfDay, getYearOfDay, toMonthKey } from "../../../domain/dates";
+import { listMonthStarts, type Period } from "../../../domain/period";
 import type { DaySummary } from "../../../domain/record";
 import { type I18n, useI18n } from "../../../i18n";
 import { YearGrid } from "../charts/YearGrid";

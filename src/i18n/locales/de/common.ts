@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "Wiederholen",
   save: "Speichern",
   search: "Suchen",
+  tabRole: "Tab",
   today: "Heute",
   yes: "Ja",
   yesterday: "Gestern",
@@ -67,9 +68,9 @@ export const common: Messages["common"] = {
     diskFull:
       "Der Speicher dieses Geräts ist voll, daher wurde nichts geändert. Gib Speicherplatz frei und versuche es erneut.",
   },
+  goToCalendar: "Zum Kalender",
   notFound: {
     title: "Hier gibt es nichts",
     message: "Dieser Link führt in Linen ins Leere.",
-    action: "Zum Kalender",
   },
 };

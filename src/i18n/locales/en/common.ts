@@ -14,6 +14,7 @@ export const common = {
   retry: "Retry",
   save: "Save",
   search: "Search",
+  tabRole: "tab",
   today: "Today",
   yes: "Yes",
   yesterday: "Yesterday",
@@ -64,9 +65,9 @@ export const common = {
     diskFull:
       "This phone is out of storage, so nothing was changed. Free up some space and try again.",
   },
+  goToCalendar: "Go to the calendar",
   notFound: {
     title: "There’s nothing here",
     message: "This link doesn’t lead anywhere in Linen.",
-    action: "Go to the calendar",
   },
 };

@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "Reintentar",
   save: "Guardar",
   search: "Buscar",
+  tabRole: "pestaña",
   today: "Hoy",
   yes: "Sí",
   yesterday: "Ayer",
@@ -66,9 +67,9 @@ export const common: Messages["common"] = {
     diskFull:
       "Este teléfono no tiene espacio, así que no ha cambiado nada. Libera espacio e inténtalo de nuevo.",
   },
+  goToCalendar: "Ir al calendario",
   notFound: {
     title: "Aquí no hay nada",
     message: "Este enlace no lleva a ninguna parte de Linen.",
-    action: "Ir al calendario",
   },
 };

@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "Réessayer",
   save: "Enregistrer",
   search: "Rechercher",
+  tabRole: "onglet",
   today: "Aujourd’hui",
   yes: "Oui",
   yesterday: "Hier",
@@ -72,9 +73,9 @@ export const common: Messages["common"] = {
     diskFull:
       "Le stockage de ce téléphone est plein : rien n’a changé. Libérez de l’espace et réessayez.",
   },
+  goToCalendar: "Aller au calendrier",
   notFound: {
     title: "Il n’y a rien ici",
     message: "Ce lien ne mène nulle part dans Linen.",
-    action: "Aller au calendrier",
   },
 };

@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "再試行",
   save: "保存",
   search: "検索",
+  tabRole: "タブ",
   today: "今日",
   yes: "はい",
   yesterday: "昨日",
@@ -66,9 +67,9 @@ export const common: Messages["common"] = {
     diskFull:
       "デバイスの空き容量がないため、何も変更されていません。空き容量を増やして、もう一度お試しください。",
   },
+  goToCalendar: "カレンダーへ",
   notFound: {
     title: "ページが見つかりません",
     message: "このリンク先はLinenにありません。",
-    action: "カレンダーへ",
   },
 };

@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "Tentar de novo",
   save: "Salvar",
   search: "Buscar",
+  tabRole: "aba",
   today: "Hoje",
   yes: "Sim",
   yesterday: "Ontem",
@@ -66,9 +67,9 @@ export const common: Messages["common"] = {
     diskFull:
       "Este celular está sem espaço, então nada foi alterado. Libere espaço e tente de novo.",
   },
+  goToCalendar: "Ir para o calendário",
   notFound: {
     title: "Não há nada aqui",
     message: "Este link não leva a lugar nenhum no Linen.",
-    action: "Ir para o calendário",
   },
 };

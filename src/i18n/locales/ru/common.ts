@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "Повторить",
   save: "Сохранить",
   search: "Поиск",
+  tabRole: "вкладка",
   today: "Сегодня",
   yes: "Да",
   yesterday: "Вчера",
@@ -77,9 +78,9 @@ export const common: Messages["common"] = {
     diskFull:
       "На телефоне закончилось место, поэтому ничего не изменилось. Освободите место и повторите попытку.",
   },
+  goToCalendar: "Перейти к календарю",
   notFound: {
     title: "Здесь ничего нет",
     message: "В Linen нет страницы по этой ссылке.",
-    action: "Перейти к календарю",
   },
 };

@@ -16,6 +16,7 @@ export const common: Messages["common"] = {
   retry: "重试",
   save: "保存",
   search: "搜索",
+  tabRole: "标签页",
   today: "今天",
   yes: "是",
   yesterday: "昨天",
@@ -65,9 +66,9 @@ export const common: Messages["common"] = {
     writeFailed: "无法保存，未作任何更改。请重试。",
     diskFull: "本机存储空间已满，未作任何更改。请释放一些空间后重试。",
   },
+  goToCalendar: "前往日历",
   notFound: {
     title: "这里没有内容",
     message: "此链接在 Linen 中没有对应的页面。",
-    action: "前往日历",
   },
 };

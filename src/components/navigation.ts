@@ -10,5 +10,5 @@ export function navigateBack(): void {
 
 /** Pushes the record list restricted to `filter`, so Back returns to the caller. */
 export function openFilteredRecords(filter: HistoryFilter): void {
-  router.push({ pathname: "/records", params: toHistoryParameters(filter) });
+  router.navigate({ pathname: "/records", params: toHistoryParameters(filter) });
 }
