@@ -120,3 +120,21 @@ test.describe("in a wide window", () => {
     await expect(page.frameLocator("iframe").getByText("No records yet")).toBeVisible();
   });
 });
+
+test("focus moves through the editor from top to bottom", async ({ page }) => {
+  await openPreview(page, "/record/new?data=empty");
+  await getButton(page, "Close").focus();
+  const focusedNames = [];
+  for (let index = 0; index < 6; index += 1) {
+    await page.keyboard.press("Tab");
+    focusedNames.push(await page.locator(":focus").getAttribute("aria-label"));
+  }
+  expect(focusedNames).toEqual([
+    "Date, Today",
+    expect.stringMatching(/^Time, /),
+    "Now",
+    "Ended now",
+    "Last night",
+    "Duration",
+  ]);
+});

@@ -129,6 +129,11 @@ function fillEveryField(record: DiaryRecord, items: ListItem[]): DiaryRecord {
   };
 }
 
+/** Shifts `daysAgo` along a wave, so that some months are busier than others. */
+function addSeasons(daysAgo: number): number {
+  return daysAgo + 9 * (Math.cos(daysAgo / 37) - 1) - 3 * (Math.cos(daysAgo / 13) - 1);
+}
+
 /** Generates a diary, oldest record first. The last record is on the day of `now`. */
 export function createSampleDiary({
   recordCount,
@@ -141,7 +146,9 @@ export function createSampleDiary({
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const records = Array.from({ length: recordCount }, (_, index) => {
     const daysAgo =
-      index === 0 ? 0 : Math.floor(((index - 1 + getRandom() * 2) * dayCount) / (recordCount + 1));
+      index === 0
+        ? 0
+        : Math.floor(addSeasons(((index + getRandom() * 3 - 1) * dayCount) / (recordCount + 2)));
     const usableItems = daysAgo > dayCount / 2 ? items : items.filter((item) => !item.archived);
     const record = createRecord(
       getRandom,

@@ -44,7 +44,10 @@ export const scenes: Scene[] = [
   }),
   createFormScene("lists-discard", async (page, t) => {
     await typeText(page, t("common.itemName.label"), "Home");
-    await page.keyboard.press("Escape");
+    await page
+      .getByRole("button", { name: t("common.close"), exact: true })
+      .last()
+      .click();
   }),
   createFormScene("lists-delete-used", (page, t) => pressControl(page, t("common.delete"))),
   {

@@ -25,7 +25,12 @@ export function TitleHeader({ title, detail, children }: TitleHeaderProps): Reac
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="monoLarge" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <Text
+            testID="titleDetail"
+            variant="monoLarge"
+            color="textMuted"
+            maxFontSizeMultiplier={1.3}
+          >
             {detail}
           </Text>
         )}
@@ -74,5 +79,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
   },
   center: { flex: 1 },
-  actions: { flexDirection: "row", gap: spacing.sm, minWidth: sizes.touchTarget },
+  actions: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+  },
 });

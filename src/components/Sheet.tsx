@@ -10,6 +10,8 @@ import { sizes } from "../styles/tokens";
 import { SheetContent, type SheetContentProps } from "./SheetContent";
 
 const SETTLE_DURATION_MS = 320;
+/** One frame: the sheet requires a positive duration. */
+const REDUCED_SETTLE_DURATION_MS = 16;
 const SURFACE_SHAPE = {
   borderCurve: "continuous",
   borderTopLeftRadius: sizes.sheetRadius,
@@ -60,7 +62,7 @@ export function Sheet(props: SheetProps): ReactElement {
       onIndexChange={(index) => index === 0 && onClose()}
       scrimAccessibilityLabel={t("common.close")}
       scrimColor={theme.colors.scrim}
-      settleDuration={isReducedMotion ? 1 : SETTLE_DURATION_MS}
+      settleDuration={isReducedMotion ? REDUCED_SETTLE_DURATION_MS : SETTLE_DURATION_MS}
       surface={<SheetSurface />}
       surfaceStyle={SURFACE_SHAPE}
     >

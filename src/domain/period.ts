@@ -6,6 +6,7 @@ import {
   getYearOfDay,
   shiftDay,
   shiftMonth,
+  type TimeRange,
   type Weekday,
 } from "./dates";
 
@@ -58,12 +59,14 @@ export function getPeriod(
   }
 }
 
-/** Returns the first instant of each bucket of `period`, followed by the period's end. */
-export function listBucketBoundaries(period: Period): Date[] {
-  const unit = BUCKET_UNITS[period.kind];
-  const start = getDayStart(period.firstDay);
+/**
+ * Returns the first instant of each local day, month or year of `range`, followed by the range's
+ * end. For months and years, `range` must start on 1 January.
+ */
+export function listBucketBoundaries(range: TimeRange, unit: BucketUnit): Date[] {
+  const start = new Date(range.from);
   const [year, monthIndex, dayOfMonth] = [start.getFullYear(), start.getMonth(), start.getDate()];
-  const endMs = getDayStart(period.lastDay, 1).getTime();
+  const endMs = Date.parse(range.to);
   const boundaries = [start];
   for (let index = 1, boundary = start; boundary.getTime() < endMs; index += 1) {
     if (unit === "day") boundary = new Date(year, monthIndex, dayOfMonth + index);

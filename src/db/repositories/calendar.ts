@@ -1,26 +1,9 @@
-import {
-  type DayKey,
-  getDayRange,
-  getDayStart,
-  type TimeRange,
-  toDayKey,
-} from "../../domain/dates";
+import { type DayKey, getDayRange, type TimeRange, toDayKey } from "../../domain/dates";
+import { listBucketBoundaries } from "../../domain/period";
 import type { DaySummary, RecordSummary } from "../../domain/record";
 import type { SqlReader } from "../database";
+import { toBucketJson } from "./buckets";
 import { RECORD_SUMMARY_COLUMNS, type RecordSummaryRow, toRecordSummary } from "./recordRows";
-
-/** Maps the start of each local day in `range` to its end. SQLite knows no time zones. */
-function getDayBoundaries(range: TimeRange): Record<string, string> {
-  const firstDay = toDayKey(new Date(range.from));
-  const boundaries: Record<string, string> = {};
-  let dayStart = range.from;
-  for (let dayOffset = 1; dayStart < range.to; dayOffset += 1) {
-    const dayEnd = getDayStart(firstDay, dayOffset).toISOString();
-    boundaries[dayStart] = dayEnd;
-    dayStart = dayEnd;
-  }
-  return boundaries;
-}
 
 /** Summarizes each day of `range` that has records. `range` must start at a local midnight. */
 export async function getDaySummaries(
@@ -32,7 +15,7 @@ export async function getDaySummaries(
      FROM json_each(?) AS day
      CROSS JOIN record ON start_at >= day.key AND start_at < day.value
      GROUP BY day.rowid`,
-    [JSON.stringify(getDayBoundaries(range))],
+    [toBucketJson(listBucketBoundaries(range, "day"))],
   );
   return Object.fromEntries(
     rows.map(({ dayStart, recordCount, averageRating }) => [

@@ -1,9 +1,15 @@
 import { getDayRange, type TimeRange, toDayKey } from "../../domain/dates";
-import { getAllTimePeriod, listBucketBoundaries, type Period } from "../../domain/period";
+import {
+  BUCKET_UNITS,
+  getAllTimePeriod,
+  listBucketBoundaries,
+  type Period,
+} from "../../domain/period";
 import { PROTECTION_METHODS } from "../../domain/record";
 import type { Bucket, ItemUsage, Statistics, Summary, TimePattern } from "../../domain/statistics";
 import { splitByUtcOffset } from "../../domain/utcOffsets";
 import type { SqlReader } from "../database";
+import { toBucketJson } from "./buckets";
 import { getDaySummaries } from "./calendar";
 
 const PROTECTION_COUNTS = PROTECTION_METHODS.map(
@@ -34,18 +40,13 @@ async function getSummary(reader: SqlReader, { from, to }: TimeRange): Promise<S
   };
 }
 
-async function getBuckets(reader: SqlReader, period: Period): Promise<Bucket[]> {
-  const boundaries = listBucketBoundaries(period);
-  const instants = boundaries.map((boundary) => boundary.toISOString());
-  const endsByStart = Object.fromEntries(
-    instants.slice(1).map((end, index) => [instants[index], end]),
-  );
+async function getBuckets(reader: SqlReader, boundaries: Date[]): Promise<Bucket[]> {
   const rows = await reader.getAll<Omit<Bucket, "start">>(
     `SELECT count(start_at) AS recordCount, avg(duration_min) AS averageDurationMin
      FROM json_each(?) AS bucket
      LEFT JOIN record ON start_at >= bucket.key AND start_at < bucket.value
      GROUP BY bucket.rowid ORDER BY bucket.rowid`,
-    [JSON.stringify(endsByStart)],
+    [toBucketJson(boundaries)],
   );
   return rows.map(({ recordCount, averageDurationMin }, index) => ({
     start: boundaries[index] as Date,
@@ -128,7 +129,7 @@ export async function getStatistics(
   const [summary, timePattern, buckets, items, days] = await Promise.all([
     getSummary(reader, range),
     getTimePattern(reader, range),
-    getBuckets(reader, period),
+    getBuckets(reader, listBucketBoundaries(range, BUCKET_UNITS[period.kind])),
     getItemUsage(reader, range),
     period.kind === "year" ? getDaySummaries(reader, range) : null,
   ]);

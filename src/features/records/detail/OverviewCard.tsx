@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Avatar } from "../../../components/Avatar";
@@ -23,12 +24,12 @@ function PartnerRow({ partner }: { partner: CountedListItem }): ReactElement {
       style={styles.partner}
     >
       <Avatar item={partner} />
-      <Text variant="title" style={styles.partnerName}>
-        {partner.name}
-      </Text>
-      <Text variant="label" color="textMuted">
-        {countText}
-      </Text>
+      <View style={styles.partnerTexts}>
+        <Text variant="title">{partner.name}</Text>
+        <Text variant="label" color="textMuted">
+          {countText}
+        </Text>
+      </View>
       <Icon name="chevron-right" size={16} color="textSecondary" />
     </Touchable>
   );
@@ -67,5 +68,13 @@ export function OverviewCard({ record, items }: Omit<RecordDetail, "fields">): R
 
 const styles = StyleSheet.create({
   partner: { alignItems: "center", flexDirection: "row", gap: spacing.sm },
-  partnerName: { flex: 1, marginLeft: spacing.xs },
+  partnerTexts: {
+    alignItems: "center",
+    columnGap: spacing.sm,
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    marginLeft: spacing.xs,
+  },
 });
