@@ -47,7 +47,21 @@ describe("sharing", () => {
     expect(await fileTransfer.shareFile(await writeExport(), "application/json")).toBe(false);
   });
 
-  it("keeps the file only on Android, where the target reads it later", async () => {
+  it("deletes the file on cancel", async () => {
+    jest.mocked(Share.open).mockResolvedValue({ success: false, message: "CANCELED" });
+    const path = await writeExport();
+    await fileTransfer.shareFile(path, "application/json");
+    expect(new File(path).exists).toBe(false);
+  });
+
+  it("deletes the file on failure", async () => {
+    jest.mocked(Share.open).mockRejectedValue(new Error("No activity"));
+    const path = await writeExport();
+    await expect(fileTransfer.shareFile(path, "application/json")).rejects.toThrow("No activity");
+    expect(new File(path).exists).toBe(false);
+  });
+
+  it("keeps a shared file only on Android, where the target reads it later", async () => {
     jest.mocked(Share.open).mockResolvedValue({ success: true, message: "" });
     const path = await writeExport();
     await fileTransfer.shareFile(path, "application/json");

@@ -1,16 +1,14 @@
 import { fireEvent, screen } from "expo-router/testing-library";
-import { existsSync, readdirSync, readFileSync, truncateSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { existsSync, readFileSync } from "node:fs";
 
-import { createSampleDiary } from "../../dev/sample/sampleDiary";
 import { getSettings } from "../../src/db/repositories/settings";
 import type { Diary } from "../../src/domain/diary";
 import { buildRecord } from "../support/builders";
-import { enterPasscode, renderUnlockedApp, setLifecycle } from "../support/lock";
+import { createDeferred } from "../support/deferred";
+import { enterPasscode, leaveAndReturn, renderUnlockedApp, setLifecycle } from "../support/lock";
 import {
   advanceTime,
   getAppDatabase,
-  getStoredRecords,
   launchApp,
   prepareServices,
   pressControl,
@@ -18,10 +16,7 @@ import {
   restartApp,
   typeText,
 } from "../support/renderApp";
-import { createTemporaryDirectory } from "../support/temporaryDirectory";
-import type { TestServices } from "../support/testServices";
-import { getFixturePath, NOW, readStoredDiary } from "../support/transfer";
-import { VERSION_1_DIARY, VERSION_1_PASSWORD } from "../unit/backup/version1Diary";
+import { VERSION_1_DIARY } from "../unit/backup/version1Diary";
 
 function buildRecords(
   recordCount: number,
@@ -30,24 +25,10 @@ function buildRecords(
   return Array.from({ length: recordCount }, () => buildRecord({ createdAt }));
 }
 
-function writeFile(content: string): string {
-  const path = join(createTemporaryDirectory(), "diary.txt");
-  writeFileSync(path, content);
-  return path;
-}
-
-async function chooseFile(services: TestServices, path: string): Promise<void> {
-  services.fileTransfer.pathToPick = path;
-  await pressControl(/^Choose (a|another) file$/);
-}
-
-/** Returns a promise that a service can wait for, and the function that resolves it. */
-function createGate(): [gate: Promise<void>, openGate: () => void] {
-  let openGate = (): void => {};
-  const gate = new Promise<void>((resolve) => {
-    openGate = resolve;
-  });
-  return [gate, openGate];
+async function submitPassword(): Promise<void> {
+  await typeText("Password", "long enough");
+  await typeText("Repeat password", "long enough");
+  await pressControl("Create backup");
 }
 
 describe("Your data", () => {
@@ -91,6 +72,24 @@ describe("Your data", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/out of storage/);
   });
 
+  test("explains that a file is too large to restore", async () => {
+    const { fileTransfer } = await renderApp({ url: "/data" });
+    fileTransfer.readBytes = async () => new Uint8Array(100_000_001);
+    await pressControl("Export as JSON");
+    expect(screen.getByRole("alert")).toHaveTextContent(/100 MB, the most that Linen can restore/);
+  });
+
+  test("offers Delete all data only after the export is prepared", async () => {
+    const { fileTransfer } = await renderApp({ url: "/data" });
+    const [promise, resolve] = createDeferred();
+    fileTransfer.deleteTemporaryFiles = () => promise;
+    await pressControl("Export as JSON");
+    expect(screen.queryByText("Delete all data")).toBeNull();
+    resolve();
+    await advanceTime();
+    expect(screen.getByText("Delete all data")).toBeOnTheScreen();
+  });
+
   test("makes no backup when the passwords differ", async () => {
     const { fileTransfer } = await renderApp({ url: "/data" });
     await pressControl("Back up with a password");
@@ -104,9 +103,7 @@ describe("Your data", () => {
   test("shares a backup that opens with the typed password", async () => {
     const services = await renderApp({ url: "/data", diary: VERSION_1_DIARY });
     await pressControl("Back up with a password");
-    await typeText("Password", "long enough");
-    await typeText("Repeat password", "long enough");
-    await pressControl("Create backup");
+    await submitPassword();
     const [path = ""] = services.fileTransfer.sharedPaths;
     const json = await services.databaseStorage.readEncryptedBackup(path, "long enough");
     expect(JSON.parse(json)).toMatchObject(VERSION_1_DIARY);
@@ -149,36 +146,58 @@ describe("with the lock on", () => {
     expect(screen.getByLabelText("Repeat password")).toBeOnTheScreen();
   });
 
+  test("a backup asks for the passcode once while the app stays in the foreground", async () => {
+    const { fileTransfer } = await renderUnlockedApp({ url: "/data" });
+    await pressControl("Back up with a password");
+    await enterPasscode();
+    await submitPassword();
+    expect(fileTransfer.sharedPaths).toHaveLength(1);
+  });
+
+  test("a backup asks for the passcode again after a background period", async () => {
+    const services = await renderUnlockedApp({ url: "/data", settings: { lockAfterSeconds: 300 } });
+    await pressControl("Back up with a password");
+    await enterPasscode();
+    await leaveAndReturn(services, 240_000);
+    await submitPassword();
+    expect(services.fileTransfer.sharedPaths).toHaveLength(0);
+    await enterPasscode();
+    expect(services.fileTransfer.sharedPaths).toHaveLength(1);
+  });
+
+  test("a running export writes nothing after an erasure from the lock screen", async () => {
+    const services = await renderUnlockedApp({ url: "/data" });
+    const { fileTransfer } = services;
+    const [promise, resolve] = createDeferred();
+    const createPath = fileTransfer.createTemporaryPath.bind(fileTransfer);
+    fileTransfer.createTemporaryPath = (fileName) => promise.then(() => createPath(fileName));
+    await pressControl("Export as JSON");
+    await enterPasscode();
+    await leaveAndReturn(services);
+    await pressControl("Forgot passcode?");
+    await pressControl("Delete all data");
+    await pressControl("Continue");
+    await pressControl("I understand that it’s permanent", "checkbox");
+    await pressControl("Delete everything");
+    resolve();
+    await advanceTime();
+    expect(existsSync(fileTransfer.temporaryDirectory)).toBe(false);
+  });
+
   test("a file that is ready while the app is locked is shared after unlocking", async () => {
     const services = await renderUnlockedApp({ url: "/data" });
     const { fileTransfer } = services;
-    const [gate, openGate] = createGate();
-    fileTransfer.deleteTemporaryFiles = () => gate;
+    const [promise, resolve] = createDeferred();
+    fileTransfer.deleteTemporaryFiles = () => promise;
     await pressControl("Export as JSON");
     await enterPasscode();
     await setLifecycle(services, "background");
-    openGate();
+    resolve();
     await advanceTime(1000);
     await setLifecycle(services, "active");
     expect(fileTransfer.sharedPaths).toHaveLength(0);
     await enterPasscode();
     expect(fileTransfer.sharedPaths).toHaveLength(1);
-  });
-
-  test("an import resumes after the picker has locked the app", async () => {
-    const services = await renderUnlockedApp({ url: "/import" });
-    const { fileTransfer } = services;
-    const [gate, openGate] = createGate();
-    const pickFile = fileTransfer.pickFile.bind(fileTransfer);
-    fileTransfer.pickFile = (maxByteCount) => gate.then(() => pickFile(maxByteCount));
-    await chooseFile(services, getFixturePath("import/canonical.csv"));
-    await setLifecycle(services, "background");
-    await advanceTime(1000);
-    openGate();
-    await setLifecycle(services, "active");
-    expect(screen.queryByText("3 records to add")).toBeNull();
-    await enterPasscode();
-    expect(screen.getByText("3 records to add")).toBeOnTheScreen();
   });
 });
 
@@ -203,109 +222,5 @@ describe("the reminder", () => {
     await pressControl("Later");
     await restartApp(services);
     expect(screen.queryByText("Time for a backup?")).toBeNull();
-  });
-});
-
-describe("import", () => {
-  async function openFile(path: string, diary?: Diary): Promise<TestServices> {
-    const services = await renderApp({ url: "/import", diary });
-    await chooseFile(services, path);
-    return services;
-  }
-
-  test("restores a backup from the empty calendar, after a wrong password", async () => {
-    const services = await renderApp();
-    await pressControl("Restore a backup");
-    await chooseFile(services, getFixturePath("version1/backup.bin"));
-    await typeText("Password", "wrong password");
-    await pressControl("Open backup");
-    expect(screen.getByRole("alert")).toHaveTextContent(/password doesn’t open this file/);
-    await typeText("Password", VERSION_1_PASSWORD);
-    await pressControl("Open backup");
-    await pressControl("Import 2 records");
-    await pressControl("Go to the calendar");
-    expect(screen.queryByText("No records yet")).toBeNull();
-    expect(await readStoredDiary(getAppDatabase(services))).toEqual(VERSION_1_DIARY);
-  });
-
-  test.each(["import/canonical.csv", "import/windows-1252.csv"])(
-    "deletes its copy of %s",
-    async (fixture) => {
-      const { fileTransfer } = await openFile(getFixturePath(fixture));
-      expect(readdirSync(fileTransfer.temporaryDirectory)).toEqual([]);
-    },
-  );
-
-  test("deletes its copy of a backup that is left unopened", async () => {
-    const { fileTransfer } = await openFile(getFixturePath("version1/backup.bin"));
-    await pressControl("Back");
-    expect(readdirSync(fileTransfer.temporaryDirectory)).toEqual([]);
-  });
-
-  test("stays disabled until every question is answered", async () => {
-    const services = await openFile(getFixturePath("import/ambiguous-dates.csv"));
-    await pressControl("March 4, 2025", "radio");
-    expect(screen.getByRole("button", { name: "Import 2 records" })).toBeDisabled();
-    await pressControl("Condom", "radio");
-    await pressControl("Import 2 records");
-    expect(await getStoredRecords(services)).toMatchObject([
-      { startAt: "2025-03-05T21:00:00.000Z", protection: "condom" },
-      { startAt: "2025-03-04T20:30:00.000Z", protection: "condom" },
-    ]);
-  });
-
-  test("lists each unreadable row with its field and reason", async () => {
-    await openFile(getFixturePath("import/invalid-rows.csv"));
-    await pressControl("Rows that can’t be read, 3");
-    expect(screen.getByText("Row 5")).toBeOnTheScreen();
-    expect(screen.getByText("Duration: 0")).toBeOnTheScreen();
-    expect(screen.getByText("Enter whole minutes from 1 to 1,440.")).toBeOnTheScreen();
-  });
-
-  test("lists the items that it would create", async () => {
-    await openFile(getFixturePath("import/canonical.csv"));
-    await pressControl("New in your lists, 4");
-    expect(screen.getByText("Hotel")).toBeOnTheScreen();
-  });
-
-  test("says that a differing record is kept", async () => {
-    const records = VERSION_1_DIARY.records.map((record) => ({ ...record, rating: 4 as const }));
-    await openFile(getFixturePath("version1/export.json"), { ...VERSION_1_DIARY, records });
-    expect(screen.getByText("1 differs from the file. Your version is kept.")).toBeOnTheScreen();
-  });
-
-  test("applies a corrected column", async () => {
-    const csv = "Date,Duration,Protection,Grade\n2025-03-04 21:30,30,none,5\n";
-    const services = await openFile(writeFile(csv));
-    await pressControl("Columns, Not imported: Grade, 3 of 4");
-    await pressControl("Grade, 5, Not imported");
-    await pressControl("Rating", "radio");
-    await pressControl("Done");
-    await pressControl("Import 1 record");
-    expect(await getStoredRecords(services)).toMatchObject([{ rating: 5 }]);
-  });
-
-  test("says to save a Windows-1252 file as CSV UTF-8", async () => {
-    await openFile(getFixturePath("import/windows-1252.csv"));
-    expect(screen.getByText(/save it as CSV UTF-8/)).toBeOnTheScreen();
-  });
-
-  test("refuses a file over 100 MB", async () => {
-    const path = writeFile("");
-    truncateSync(path, 100_000_001);
-    await openFile(path);
-    expect(screen.getByText(/larger than 100 MB/)).toBeOnTheScreen();
-  });
-
-  test("explains a full disk, and loses nothing", async () => {
-    const diary = createSampleDiary({ recordCount: 400, dayCount: 900, now: NOW });
-    const json = JSON.stringify({ format: "linen", version: 1, ...diary });
-    const services = await openFile(writeFile(json), VERSION_1_DIARY);
-    const database = getAppDatabase(services);
-    // SQLite raises a limit below the current size to that size.
-    await database.getAll("PRAGMA max_page_count = 1");
-    await pressControl("Import 400 records");
-    expect(screen.getByRole("alert")).toHaveTextContent(/out of storage, so nothing was changed/);
-    expect(await readStoredDiary(database)).toEqual(VERSION_1_DIARY);
   });
 });

@@ -60,5 +60,5 @@ export async function importFile(
 ): Promise<ImportPlan> {
   const { source, openQuestions } = await previewFile(database, input, answers);
   if (openQuestions[0]) throw new Error(`answers lacks ${openQuestions[0].name}.`);
-  return runImport(database, source, randomUUID, ignoreProgress);
+  return runImport(database, source, NOW, randomUUID, ignoreProgress);
 }

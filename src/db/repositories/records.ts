@@ -34,12 +34,12 @@ const WRITE_BATCH_SIZE = 500;
 const UPSERT_RECORDS = `
   INSERT INTO record (
     id, start_at, time_zone, duration_min, location_id, protection, rating, notes, notes_folded,
-    calories, hr_avg, hr_max, health_source, created_at, updated_at)
+    calories, hr_avg, hr_max, health_source, created_at, updated_at, inserted_at)
   SELECT
     value ->> 'id', value ->> 'startAt', value ->> 'timeZone', value ->> 'durationMin',
     value ->> 'locationId', value ->> 'protection', value ->> 'rating', value ->> 'notes',
     value ->> 'notesFolded', value ->> 'calories', value ->> 'hrAvg', value ->> 'hrMax',
-    value ->> 'healthSource', value ->> 'createdAt', value ->> 'updatedAt'
+    value ->> 'healthSource', value ->> 'createdAt', value ->> 'updatedAt', value ->> 'insertedAt'
   FROM json_each(?) WHERE true
   ON CONFLICT (id) DO UPDATE SET
     start_at = excluded.start_at, time_zone = excluded.time_zone,
@@ -62,15 +62,19 @@ const INSERT_CUSTOM_VALUES = `
 /**
  * Writes `records` with their tags and custom values, three statements per batch. A record that
  * is already stored must have no tags or custom values left; `saveRecord` handles that case.
+ * `insertedAt` defaults to each record's `createdAt`, and an update keeps the stored value.
  */
 export async function writeRecords(
   transaction: Transaction,
   records: readonly DiaryRecord[],
+  insertedAt?: string,
 ): Promise<void> {
   for (let offset = 0; offset < records.length; offset += WRITE_BATCH_SIZE) {
-    const batch = records
-      .slice(offset, offset + WRITE_BATCH_SIZE)
-      .map((record) => ({ ...record, notesFolded: foldForSearch(record.notes) }));
+    const batch = records.slice(offset, offset + WRITE_BATCH_SIZE).map((record) => ({
+      ...record,
+      notesFolded: foldForSearch(record.notes),
+      insertedAt: insertedAt ?? record.createdAt,
+    }));
     const parameters = [JSON.stringify(batch)];
     await transaction.run(UPSERT_RECORDS, parameters);
     await transaction.run(INSERT_TAGS, parameters);

@@ -10,14 +10,14 @@ import { writeRecords } from "./records";
 /** Each batch is one round of native calls, between which the screen can update. */
 const BATCH_SIZE = 500;
 
-/** Counts the records created after the instant `createdAfter`, or all of them for `null`. */
-export async function countRecordsCreatedAfter(
+/** Counts the records inserted after the instant `insertedAfter`, or all of them for `null`. */
+export async function countRecordsInsertedAfter(
   reader: SqlReader,
-  createdAfter: string | null,
+  insertedAfter: string | null,
 ): Promise<number> {
   const row = await reader.getFirst<{ recordCount: number }>(
-    "SELECT count(*) AS recordCount FROM record WHERE created_at > ?",
-    [createdAfter ?? ""],
+    "SELECT count(*) AS recordCount FROM record WHERE inserted_at > ?",
+    [insertedAfter ?? ""],
   );
   return row?.recordCount ?? 0;
 }
@@ -35,9 +35,9 @@ async function getItemsInListOrder(reader: SqlReader): Promise<ListItem[]> {
 /** Reads everything, oldest record first. The transaction makes the batches one snapshot. */
 export async function readDiary(
   transaction: Transaction,
-  onProgress: (share: number) => void,
+  onProgress: (completedFraction: number) => void,
 ): Promise<Diary> {
-  const recordCount = await countRecordsCreatedAfter(transaction, null);
+  const recordCount = await countRecordsInsertedAfter(transaction, null);
   const records: DiaryRecord[] = [];
   let rows: RecordRow[];
   do {
@@ -58,13 +58,14 @@ export async function readDiary(
 export async function insertDiary(
   transaction: Transaction,
   additions: Diary,
-  onProgress: (share: number) => void,
+  insertedAt: string,
+  onProgress: (completedFraction: number) => void,
 ): Promise<void> {
   const { items, fields, records } = additions;
   for (const item of items) await insertListItem(transaction, item);
   for (const field of fields) await insertCustomField(transaction, field);
   for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
     onProgress(offset / records.length);
-    await writeRecords(transaction, records.slice(offset, offset + BATCH_SIZE));
+    await writeRecords(transaction, records.slice(offset, offset + BATCH_SIZE), insertedAt);
   }
 }

@@ -37,12 +37,14 @@ export function createDeviceFileTransfer(): FileTransfer {
     writeText: async (path, text) => new File(path).write(text),
     readBytes: (path) => new File(path).bytes(),
     async shareFile(path, mimeType) {
+      let isShared = false;
       try {
-        const { success } = await Share.open({ url: path, type: mimeType, failOnCancel: false });
-        return success;
+        const result = await Share.open({ url: path, type: mimeType, failOnCancel: false });
+        isShared = result.success;
+        return isShared;
       } finally {
-        // Android resolves before the target has read the file, so there it has to stay.
-        if (Platform.OS === "ios") deleteIfPresent(new File(path));
+        // Android resolves before a chosen target has read the file, so there it has to stay.
+        if (Platform.OS === "ios" || !isShared) deleteIfPresent(new File(path));
       }
     },
     async pickFile(maxByteCount) {

@@ -1,11 +1,15 @@
 import type { Diary } from "../../../src/domain/diary";
-import { assignTarget, suggestMapping } from "../../../src/features/backup/csv/columnMapping";
+import {
+  assignTarget,
+  type MappedColumn,
+  suggestMapping,
+} from "../../../src/features/backup/csv/columnMapping";
 import type { CsvAnswers } from "../../../src/features/backup/csv/csvQuestions";
 import { parseCsvTable } from "../../../src/features/backup/csv/csvTable";
 import type { ImportPreview } from "../../../src/features/backup/preview/importPreview";
 import { buildItem, buildRecord } from "../../support/builders";
 import { openTestDatabase } from "../../support/testDatabase";
-import { importFile, previewFile, readFixture } from "../../support/transfer";
+import { ignoreProgress, importFile, previewFile, readFixture } from "../../support/transfer";
 
 const CANONICAL_TEXT = readFixture("import/canonical.csv").toString();
 
@@ -105,6 +109,14 @@ describe("questions", () => {
     ]);
   });
 
+  test("keeps a question whose answer makes its only row invalid", async () => {
+    const csv = "Date,Duration,Protection\n2027-01-23,30,none\n";
+    expect(await previewCsv(csv, { time: "23:59:00" })).toMatchObject({
+      source: { unreadableRows: [{ reason: "future" }] },
+      questions: [{ name: "time", rowCount: 1 }],
+    });
+  });
+
   test("takes 45:00 as proof that a column is in minutes and seconds", async () => {
     const { source } = await previewCsv("Date,Duration\n2025-03-04,20:00\n2025-03-05,45:00\n");
     expect(source.records.map(({ durationMin }) => durationMin)).toEqual([20, 45]);
@@ -127,6 +139,9 @@ describe("unreadable rows", () => {
     ["tooEarly", "Date,Time\n1899-01-24,12:00\n"],
     ["time", "Date,Time\n2025-03-04,late\n"],
     ["time", "Date,Time\n2025-03-04,9 to 10pm\n"],
+    ["missingMeridiem", "Date,Start,End\n2025-03-04,9:30 pm,10:00\n"],
+    ["missingMeridiem", "Date,Start,End\n2025-03-04,9:30,10:15 pm\n"],
+    ["missingMeridiem", "Date,Start,End\n2025-03-04,12:45,1:15\n"],
     ["protection", "Date,Protection\n2025-03-04,maybe\n"],
     ["nameTooLong", `Date,Partner\n2025-03-04,${"a".repeat(41)}\n`],
     ["notesTooLong", `Date,Notes\n2025-03-04,${"a".repeat(2001)}\n`],
@@ -154,9 +169,9 @@ test.each([
 });
 
 describe("columns", () => {
-  function getMapping(csv: string): ReturnType<typeof suggestMapping> {
+  async function getMapping(csv: string): Promise<MappedColumn[]> {
     const storedField = { id: "field-1", label: "Mood", type: "text", sortOrder: 0 } as const;
-    return suggestMapping(parseCsvTable(csv).columns, [storedField]);
+    return suggestMapping((await parseCsvTable(csv, ignoreProgress)).columns, [storedField]);
   }
 
   test.each([
@@ -168,22 +183,31 @@ describe("columns", () => {
     ["Date,Rating (1-10)\n2025-03-04,4", ["date", "ignored"]],
     ["Kiedy;Kto\n2025-03-04;Sam", ["date", "ignored"]],
     ["Sam;2025-03-04\nJo;2025-03-05", ["ignored", "date"]],
-  ])("of %j are mapped to %j", (csv, expectedTargets) => {
-    expect(getMapping(csv).map(({ target }) => target)).toEqual(expectedTargets);
+  ])("of %j are mapped to %j", async (csv, expectedTargets) => {
+    expect((await getMapping(csv)).map(({ target }) => target)).toEqual(expectedTargets);
   });
 
-  test("give up a single-valued target that the user assigns to another", () => {
-    const mapping = assignTarget(getMapping("Date,Stars,Grade\n2025-03-04,1,2"), 2, "rating");
+  test("give up a single-valued target that the user assigns to another", async () => {
+    const mapping = assignTarget(await getMapping("Date,Stars,Grade\n2025-03-04,1,2"), 2, "rating");
     expect(mapping.map(({ target }) => target)).toEqual(["date", "ignored", "rating"]);
   });
 
-  test("without a header keep their first row", () => {
-    expect(parseCsvTable("2025-03-04,Sam\n2025-03-05,Jo\n").rows).toHaveLength(2);
+  test("without a header keep their first row", async () => {
+    const { rows } = await parseCsvTable("2025-03-04,Sam\n2025-03-05,Jo\n", ignoreProgress);
+    expect(rows).toHaveLength(2);
   });
 
   test.each([
     ['Date, Notes, Rating\n2025-03-04, "a, b", 4\n', { notes: "a, b", rating: 4 }],
     ["Date,Start,End\n2025-03-04,23:40,0:25\n", { durationMin: 45 }],
+    ["Date,Start,End\n2025-03-04,09:30,22:15\n", { durationMin: 765 }],
+    ["Date,Start,End\n2025-03-04,9:30 am,10:15 pm\n", { durationMin: 765 }],
+    ["Date,Start,End\n2025-03-04,9:30,21:30\n", { durationMin: 720 }],
+    ["Date,Min(s)\n2025-03-04,90\n", { durationMin: 90 }],
+    ["Date,Duration (s)\n2025-03-04,120\n", { durationMin: 2 }],
+    ["Date,Partner,Place\n2025-03-04,N/A,—\n", { itemIds: [], locationId: null }],
+    ["Date,Partner\n2025-03-04,Na\n", { itemIds: [expect.any(String)] }],
+    ["Date,Protection\n2025-03-04,Preservativo\n", { protection: "condom" }],
     ["Date,Duration (h)\n2025-03-04,2\n", { durationMin: 120 }],
     ["Date,Rating,Calories\n2025-03-04,-,n/a\n", { rating: null, calories: null }],
     ["Date,Calories\n2025-03-04,90 kcal\n", { calories: 90, healthSource: "manual" }],

@@ -70,6 +70,17 @@ describe("CSV", () => {
     expect(readFileSync(path, "utf8")).toBe(expectedText);
   });
 
+  test.each(["n/a", "—", "-"])("restores a partner and a place named %j", async (name) => {
+    const [partner, place] = [buildItem("partner", name), buildItem("place", name)];
+    const records = [buildRecord({ itemIds: [partner.id], locationId: place.id })];
+    const path = await exportDiary({ items: [partner, place], records }, { format: "csv" });
+    const { additions } = await importFile(await openTestDatabase(), readFileSync(path));
+    expect(additions.items).toMatchObject([
+      { kind: "partner", name },
+      { kind: "place", name },
+    ]);
+  });
+
   test("escapes a formula, a separator and a quote, and appends the custom fields", async () => {
     const items = [buildItem("partner", "=1+1"), buildItem("partner", "Lee, Jo")];
     const field = { id: "field-1", label: "Sleep", type: "number", sortOrder: 0 } as const;
@@ -87,6 +98,25 @@ describe("CSV", () => {
     expect(row).toBe(
       `2027-01-22T22:40:00+01:00,30,"'=1+1 | Lee\\, Jo",,none,,,,,"a, ""b""\nc",,,,-1.5`,
     );
+  });
+});
+
+describe("the import size limit", () => {
+  test.each([{ format: "json" } as const, BACKUP_REQUEST])(
+    "refuses and deletes a larger $format file",
+    async (request) => {
+      services.fileTransfer.readBytes = async () => new Uint8Array(100_000_001);
+      await expect(exportDiary({}, request)).rejects.toMatchObject({ reason: "tooLarge" });
+      expect(existsSync(services.fileTransfer.temporaryDirectory)).toBe(false);
+    },
+  );
+
+  test.each([
+    ["json", 100_000_000],
+    ["csv", 100_000_001],
+  ] as const)("allows a %s file of %d bytes", async (format, byteCount) => {
+    services.fileTransfer.readBytes = async () => new Uint8Array(byteCount);
+    expect(existsSync(await exportDiary({}, { format }))).toBe(true);
   });
 });
 

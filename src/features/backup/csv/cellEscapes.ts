@@ -1,14 +1,22 @@
 import { CUSTOM_FIELD_TYPES, type CustomField } from "../../../domain/customField";
 
+/** Matches what people type for "nothing to enter". "Na" is left out because it is a name. */
+export const PLACEHOLDER_PATTERN = /^(?:[-–—]+|[nN]\/[aA]|NA|na)$/;
+
 /**
  * Matches text that a spreadsheet would run, and text that starts with the apostrophe that
  * escapes it. A plain negative number is neither.
  */
-export const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)\s*['=+\-@＝＋－＠]/;
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)\s*['=+\-@＝＋－＠]/;
 
-/** Removes the apostrophe that the export puts before text that matches `FORMULA_PATTERN`. */
-export function unescapeFormula(cell: string): string {
-  return cell.startsWith("'") && FORMULA_PATTERN.test(cell.slice(1)) ? cell.slice(1) : cell;
+/** Matches the text that the export prefixes with an apostrophe to mark it as literal. */
+export const NEEDS_ESCAPE_PATTERN = new RegExp(
+  `${FORMULA_PATTERN.source}|${PLACEHOLDER_PATTERN.source}`,
+);
+
+/** Removes the apostrophe that the export puts before text that matches `NEEDS_ESCAPE_PATTERN`. */
+export function unescapeCell(cell: string): string {
+  return cell.startsWith("'") && NEEDS_ESCAPE_PATTERN.test(cell.slice(1)) ? cell.slice(1) : cell;
 }
 
 const LIST_SEPARATORS = "|,;、，\n";

@@ -1,8 +1,8 @@
-import { parse, type ParseResult } from "papaparse";
-
+import { type ProgressListener, scaleProgress, visitInBatches } from "../progress/progress";
 import { FileError } from "../source/fileError";
-import { unescapeFormula } from "./cellEscapes";
+import { unescapeCell } from "./cellEscapes";
 import { recognizeTitle } from "./columnTitles";
+import { parseAllRows, parseFirstRows } from "./csvSyntax";
 import { isDateCell } from "./dateCells";
 
 export interface CsvColumn {
@@ -32,16 +32,6 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 100_000;
 
-function parseRows(text: string, delimiter: string, rowLimit = 0): ParseResult<string[]> {
-  // papaparse takes a quote after a space as text, which would split the cell at its commas.
-  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm");
-  return parse<string[]>(text.replace(quotedCell, "$1$2"), {
-    delimiter,
-    newline: "\n",
-    preview: rowLimit,
-  });
-}
-
 function countValues(cells: string[]): number {
   return cells.filter((cell) => cell.trim() !== "").length;
 }
@@ -56,7 +46,7 @@ interface Layout {
 
 /** The header is the row with the most known titles, or else the row above the widest dated row. */
 function findLayout(text: string, delimiter: string): Layout {
-  const rows = parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).data.map((cells) =>
+  const rows = parseFirstRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).map((cells) =>
     cells.slice(0, MAX_COLUMN_COUNT),
   );
   const hasDate = rows.map((cells) => cells.some(isDateCell));
@@ -94,7 +84,7 @@ function listColumns(titles: string[], rows: CsvRow[]): CsvColumn[] {
   }
   const columns = Array.from({ length: Math.max(titles.length, examples.length) }, (_, index) => ({
     index,
-    title: unescapeFormula(titles[index]?.trim() ?? ""),
+    title: unescapeCell(titles[index]?.trim() ?? ""),
     example: examples[index] ?? "",
   })).filter(({ title, example }) => title !== "" || example !== "");
   if (columns.length > MAX_COLUMN_COUNT) throw new FileError("tooManyColumns");
@@ -111,17 +101,17 @@ function markTruncatedRow(text: string, titles: string[], rows: CsvRow[]): void 
 }
 
 /** Finds the delimiter and the header, and drops what is above the header and every empty row. */
-export function parseCsvTable(fileText: string): CsvTable {
+export async function parseCsvTable(
+  fileText: string,
+  onProgress: ProgressListener,
+): Promise<CsvTable> {
   const text = fileText.replace(/\r\n?/g, "\n").replaceAll("\0", "");
   const { delimiter, headerIndex } = chooseLayout(text);
-  const { data, errors } = parseRows(text, delimiter);
-  // After a stray quote the row boundaries are unknown, so no later row can be trusted.
-  const quoteError = errors.find((error) => error.type === "Quotes");
-  if (quoteError) throw new FileError("unclosedQuote", (quoteError.row ?? 0) + 1);
+  const data = await parseAllRows(text, delimiter, scaleProgress(onProgress, 0, 0.7));
 
   const titles = headerIndex === null ? [] : (data[headerIndex] ?? []);
   const rows: CsvRow[] = [];
-  data.forEach((cells, index) => {
+  await visitInBatches(data, scaleProgress(onProgress, 0.7, 1), (cells, index) => {
     if (index <= (headerIndex ?? -1) || cells.every((cell) => cell.trim() === "")) return;
     const hasExtraCells = headerIndex !== null && countValues(cells.slice(titles.length)) > 0;
     rows.push({ rowNumber: index + 1, cells, fault: hasExtraCells ? "extraCells" : undefined });

@@ -1,7 +1,7 @@
 import { isExists } from "date-fns/isExists";
 import { parseISO } from "date-fns/parseISO";
 
-import type { DayKey } from "../../../domain/dates";
+import { type DayKey, padNumber } from "../../../domain/dates";
 import { foldForSearch } from "../../../domain/text";
 import { getCalendarWord, splitDateTokens } from "./calendarWords";
 
@@ -13,16 +13,14 @@ export interface TimeOfDay {
   clock: string;
   /** An ISO 8601 offset, or "" for the device's time zone. */
   offset: string;
+  /** Set for a time such as "9:30", which may be a 12-hour time without its AM or PM. */
+  mayLackMeridiem: boolean;
 }
 
 const MAX_DATE_CELL_LENGTH = 80;
 const TIME_IN_DATE = /(^|[\st,日])(\d{1,2}(?::\d|h\d|\s?[ap]\.?\s?m\b|\.\d\d\s?[ap]m).*)$/;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h時点]?(\d\d)分?(?:[:.](\d\d)(?:[.,]\d+)?)?)?\s?(?:([ap])\.?\s?m?\.?|(uhr|h|時|点))?\s?(z|utc|gmt)?([+-]\d\d(?::?\d\d)?)?$/;
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, "0");
-}
 
 /** Folds a cell and separates the time that may follow its date. Either part can be "". */
 export function splitDateAndTime(cell: string): { dateText: string; timeText: string } {
@@ -44,8 +42,9 @@ export function parseTime(text: string): TimeOfDay | null {
   if (writtenHour > (meridiem ? 12 : 23) || Number(minute) > 59 || Number(second) > 59) return null;
   const hour = meridiem ? (writtenHour % 12) + (meridiem === "p" ? 12 : 0) : writtenHour;
   return {
-    clock: `${padNumber(hour)}:${minute ?? "00"}:${second ?? "00"}`,
+    clock: `${padNumber(hour, 2)}:${minute ?? "00"}:${second ?? "00"}`,
     offset: offset ?? (utcName ? "Z" : ""),
+    mayLackMeridiem: !meridiem && !text.startsWith("0") && writtenHour <= 12,
   };
 }
 
@@ -55,7 +54,7 @@ function createDayKey(yearText = "", month = Number.NaN, dayText = ""): DayKey |
   const century = yearText.length === 4 ? 0 : Number(yearText) < 69 ? 2000 : 1900;
   const year = century + Number(yearText);
   if (year < 1000 || !isExists(year, month - 1, Number(dayText))) return null;
-  return `${year}-${padNumber(month)}-${padNumber(Number(dayText))}`;
+  return `${year}-${padNumber(month, 2)}-${padNumber(Number(dayText), 2)}`;
 }
 
 /** Parses folded text. `order` applies only when the text itself does not show its order. */
@@ -95,6 +94,6 @@ export function isDateCell(cell: string): boolean {
 }
 
 /** Returns an invalid date for an offset that does not exist. */
-export function createInstant(day: DayKey, time: TimeOfDay): Date {
+export function createInstant(day: DayKey, time: Pick<TimeOfDay, "clock" | "offset">): Date {
   return parseISO(`${day}T${time.clock}${time.offset}`);
 }

@@ -21,7 +21,8 @@ export function getDurationUnitMin(title: string): number {
   const hasUnit = (unit: string): boolean =>
     words.some((word) => new RegExp(`^(?:${unit})$`).test(word));
   if (hasUnit(HOURS)) return 60;
-  return hasUnit(SECONDS) ? 1 / 60 : 1;
+  // The "s" of "Min(s)" is a plural ending.
+  return hasUnit(SECONDS) && !hasUnit(MINUTES) ? 1 / 60 : 1;
 }
 
 /** Rounds to whole minutes. Less than one minute stays invalid. */

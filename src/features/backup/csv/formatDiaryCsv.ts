@@ -5,7 +5,7 @@ import type { Diary } from "../../../domain/diary";
 import type { ListItem, ListKind } from "../../../domain/listItem";
 import { type DiaryRecord, getAllItemIds } from "../../../domain/record";
 import { type ProgressListener, visitInBatches } from "../progress/progress";
-import { formatFieldTitle, FORMULA_PATTERN, joinNames } from "./cellEscapes";
+import { formatFieldTitle, joinNames, NEEDS_ESCAPE_PATTERN } from "./cellEscapes";
 
 type Cell = string | number | null;
 
@@ -48,7 +48,7 @@ const BUILT_IN_TITLES = [
 function formatRow(cells: Cell[]): string {
   // Spreadsheets may also split at semicolons and tabs, so cells with those are quoted too.
   const needsQuotes = (cell: Cell): boolean => /[;\t]/.test(String(cell));
-  return `${unparse([cells], { escapeFormulae: FORMULA_PATTERN, quotes: needsQuotes })}\r\n`;
+  return `${unparse([cells], { escapeFormulae: NEEDS_ESCAPE_PATTERN, quotes: needsQuotes })}\r\n`;
 }
 
 /** Formats the CSV export. Starts are in the device's time zone, with their offset. */

@@ -5,13 +5,14 @@ import { isWithinLimits } from "../../../domain/recordValidation";
 import { getNameKey } from "../../../domain/text";
 import { type ProgressListener, scaleProgress, visitInBatches } from "../progress/progress";
 import type { ImportSource } from "../source/importSource";
-import { toUnreadableRow, type UnreadableRow } from "../source/rowError";
+import { RowError, toUnreadableRow, type UnreadableRow } from "../source/rowError";
 import { getColumnField, type MappedColumn } from "./columnMapping";
 import {
   createFormatDetector,
   type CsvAnswers,
   type CsvQuestion,
   MISSING_VALUE_NAMES,
+  type MissingValueName,
 } from "./csvQuestions";
 import type { CsvRow } from "./csvTable";
 import { DATE_ORDERS, parseDay, splitDateAndTime } from "./dateCells";
@@ -60,6 +61,17 @@ async function detectFormats(
   if (date.ambiguity) questions.push({ name: "dateOrder", ...date.ambiguity });
   if (duration.ambiguity) questions.push({ name: "durationFormat", ...duration.ambiguity });
   return { formats: { dateOrder: date.format, durationFormat: duration.format }, questions };
+}
+
+/** Returns the values that `row` lacks, or none when it is invalid without the user's answers. */
+function listMissingNames(row: CsvRow, context: RowContext): MissingValueName[] {
+  try {
+    const answers = { ...context.answers, ...PROVISIONAL_ANSWERS };
+    return readRowRecord(row, { ...context, answers }).missingNames;
+  } catch (error) {
+    if (error instanceof RowError) return [];
+    throw error;
+  }
 }
 
 /** Converts rows to records. The result may be imported only when every question has an answer. */
@@ -122,6 +134,8 @@ export async function readCsvSource(
       for (const name of missingNames) missingCounts[name] += 1;
     } catch (error) {
       unreadableRows.push(toUnreadableRow(error, row.rowNumber));
+      // An answer that invalidates the row must stay open to correction.
+      for (const name of listMissingNames(row, context)) missingCounts[name] += 1;
     }
   });
   for (const name of MISSING_VALUE_NAMES) {

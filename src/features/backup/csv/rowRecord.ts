@@ -2,7 +2,7 @@ import type { CustomField, CustomValues } from "../../../domain/customField";
 import { DETAIL_KINDS, type ListKind, validateName } from "../../../domain/listItem";
 import type { DiaryRecord } from "../../../domain/record";
 import { assertRecordValues, RowError } from "../source/rowError";
-import { splitNames, unescapeFormula } from "./cellEscapes";
+import { splitNames, unescapeCell } from "./cellEscapes";
 import type { MappedColumn } from "./columnMapping";
 import type { MissingValueName } from "./csvQuestions";
 import type { CsvRow } from "./csvTable";
@@ -22,9 +22,9 @@ export interface RowContext extends TimingContext {
 function readItemIds(row: CsvRow, kind: ListKind, context: RowContext): string[] {
   return (context.columns[kind] ?? []).flatMap((column) => {
     const cell = getCell(row, column);
-    // The export escapes a name that is a dash, so a bare one means that there is none.
-    if (cell.text === "" || cell.text === "-") return [];
-    const text = unescapeFormula(cell.text);
+    // The export escapes a name that equals a placeholder, so a bare one means that there is none.
+    if (isBlankCell(cell.text)) return [];
+    const text = unescapeCell(cell.text);
     return (kind === "place" ? [text] : splitNames(text)).flatMap((typedName) => {
       const validation = validateName(typedName, []);
       if (validation.status === "tooLong") throw new RowError("nameTooLong", cell);
@@ -37,7 +37,7 @@ function readCustomValues(row: CsvRow, context: RowContext): CustomValues {
   const values: CustomValues = {};
   for (const { column, field } of context.customColumns) {
     const cell = getCell(row, column);
-    const result = parseCustomCell(field.type, unescapeFormula(cell.text));
+    const result = parseCustomCell(field.type, unescapeCell(cell.text));
     if (result.status === "valid") values[field.id] = result.value;
     if (result.status === "invalid") {
       throw new RowError(result.error === "tooLong" ? "textTooLong" : result.error, cell);
@@ -72,7 +72,7 @@ export function readRowRecord(
     hrAvg: readValue("hrAvg", (text) => parseFieldNumber("hrAvg", text)),
     hrMax: readValue("hrMax", (text) => parseFieldNumber("hrMax", text)),
   };
-  const notes = (columns.notes ?? []).map((column) => unescapeFormula(getCell(row, column).text));
+  const notes = (columns.notes ?? []).map((column) => unescapeCell(getCell(row, column).text));
   const createdAt = context.now.toISOString();
   const record: DiaryRecord = {
     id: context.createUuid(),

@@ -15,6 +15,8 @@ import { parseDuration } from "./durationCells";
 import { type ColumnsByTarget, getCell } from "./rowCells";
 import { isBlankCell } from "./wordCells";
 
+const HALF_DAY_MIN = 720;
+
 export interface TimingContext {
   columns: ColumnsByTarget;
   answers: Required<CsvAnswers>;
@@ -58,11 +60,16 @@ function readDuration(row: CsvRow, context: TimingContext, time: TimeOfDay | nul
   const { columns, answers, durationUnitMin } = context;
   const { text } = getCell(row, columns.durationMin?.[0]);
   if (!isBlankCell(text)) return parseDuration(text, durationUnitMin, answers.durationFormat);
-  const endTime = readTimeCell(getCell(row, columns.end?.[0]));
+  const endCell = getCell(row, columns.end?.[0]);
+  const endTime = readTimeCell(endCell);
   if (!time || !endTime) return null;
   const difference = Math.round(getMinuteOfDay(endTime) - getMinuteOfDay(time));
   // An end before the start is on the next day.
-  return difference < 0 ? difference + NUMBER_LIMITS.durationMin.max : difference;
+  const durationMin = difference < 0 ? difference + NUMBER_LIMITS.durationMin.max : difference;
+  if (durationMin > HALF_DAY_MIN && (time.mayLackMeridiem || endTime.mayLackMeridiem)) {
+    throw new RowError("missingMeridiem", endCell);
+  }
+  return durationMin;
 }
 
 /** Reads the start and the duration. Throws a `RowError` for an invalid date or time. */

@@ -6,6 +6,7 @@ import {
 import { type Protection, PROTECTION_METHODS } from "../../../domain/record";
 import { foldForSearch } from "../../../domain/text";
 import { messagesByLanguage } from "../../../i18n/messages";
+import { PLACEHOLDER_PATTERN } from "./cellEscapes";
 
 const ALL_MESSAGES = Object.values(messagesByLanguage).map((messages) => messages.common);
 
@@ -20,7 +21,7 @@ const NO_WORDS = ["n", "false", ...ALL_MESSAGES.map((messages) => messages.no)];
 
 const PROTECTION_SYNONYMS: Record<Protection, string[]> = {
   none: [...NO_WORDS, "nothing", "unprotected", "no protection"],
-  condom: ["condoms"],
+  condom: ["condoms", "preservativo"],
   pill: ["the pill", "pills"],
   iud: ["coil"],
   // "Yes" says that there was protection, but not which.
@@ -43,9 +44,8 @@ const BOOL_BY_WORD = indexWords([
   ["false", [...NO_WORDS, "0", "falsch", "faux", "falso", "ложь"]],
 ]);
 
-/** Matches an empty cell and what people type for "nothing to enter". */
 export function isBlankCell(cell: string): boolean {
-  return /^([-–—]*|n\/?a)$/i.test(cell);
+  return cell === "" || PLACEHOLDER_PATTERN.test(cell);
 }
 
 /** Recognizes a method by its name in any of the app's languages. */

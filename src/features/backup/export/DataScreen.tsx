@@ -12,16 +12,17 @@ import { Section } from "../../../components/Section";
 import { Sheet } from "../../../components/Sheet";
 import { useI18n } from "../../../i18n";
 import { spacing } from "../../../styles/tokens";
-import { DeleteAllDataRow, useOwnerVerification } from "../../lock";
+import { DeleteAllDataRow } from "../../lock";
 import { ExportStatus } from "./ExportStatus";
 import { NewPasswordForm } from "./NewPasswordForm";
 import { SummaryCard } from "./SummaryCard";
 import { useExport } from "./useExport";
+import { useForegroundVerification } from "./useForegroundVerification";
 import { useRecordCount } from "./useRecordCount";
 
 export function DataScreen(): ReactElement {
   const { t } = useI18n();
-  const verifyOwner = useOwnerVerification();
+  const { verifyOwner, renewVerification } = useForegroundVerification();
   const recordCountQuery = useRecordCount(null);
   const exportState = useExport();
   const [isPasswordSheetOpen, setIsPasswordSheetOpen] = useState(false);
@@ -30,7 +31,8 @@ export function DataScreen(): ReactElement {
     if (await verifyOwner()) exportState.startExport({ format });
   }
 
-  function exportBackup(password: string): void {
+  async function exportBackup(password: string): Promise<void> {
+    if (!(await renewVerification())) return;
     setIsPasswordSheetOpen(false);
     exportState.startExport({ format: "backup", password });
   }
@@ -71,17 +73,19 @@ export function DataScreen(): ReactElement {
           />
         </ListGroup>
       </Section>
-      <View style={styles.deletion}>
-        <ListGroup>
-          <DeleteAllDataRow />
-        </ListGroup>
-      </View>
+      {exportState.progress === null && (
+        <View style={styles.deletion}>
+          <ListGroup>
+            <DeleteAllDataRow />
+          </ListGroup>
+        </View>
+      )}
       <Sheet
         isOpen={isPasswordSheetOpen}
         title={t("backup.export.backUp")}
         onClose={() => setIsPasswordSheetOpen(false)}
       >
-        <NewPasswordForm onSubmit={exportBackup} />
+        <NewPasswordForm onSubmit={(password) => void exportBackup(password)} />
       </Sheet>
     </Screen>
   );

@@ -4,9 +4,18 @@ import { Card } from "../../../components/Card";
 import { FieldError, WriteError } from "../../../components/FieldError";
 import { Notice } from "../../../components/Notice";
 import { isDiskFullError } from "../../../db/database";
-import { useI18n } from "../../../i18n";
+import { type Translate, useI18n } from "../../../i18n";
 import { ProgressBar } from "../progress/ProgressBar";
+import { FileError } from "../source/fileError";
+import { MAX_FILE_MEGABYTES } from "../source/fileSizeLimit";
 import type { ExportState } from "./useExport";
+
+function getFailureMessage(t: Translate, error: unknown): string {
+  if (error instanceof FileError && error.reason === "tooLarge") {
+    return t("backup.export.tooLarge", { maxMegabytes: MAX_FILE_MEGABYTES });
+  }
+  return t(isDiskFullError(error) ? "common.errors.diskFull" : "backup.export.failed");
+}
 
 /** Shows the progress or the outcome of an export. */
 export function ExportStatus({ state }: { state: ExportState }): ReactElement | null {
@@ -14,15 +23,12 @@ export function ExportStatus({ state }: { state: ExportState }): ReactElement | 
   if (state.progress !== null) {
     return (
       <Card>
-        <ProgressBar label={t("backup.export.preparing")} share={state.progress} />
+        <ProgressBar label={t("backup.export.preparing")} completedFraction={state.progress} />
       </Card>
     );
   }
   if (state.exportError) {
-    const isDiskFull = isDiskFullError(state.exportError);
-    return (
-      <FieldError message={t(isDiskFull ? "common.errors.diskFull" : "backup.export.failed")} />
-    );
+    return <FieldError message={getFailureMessage(t, state.exportError)} />;
   }
   if (!state.isShared) return null;
   return (

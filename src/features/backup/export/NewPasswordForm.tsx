@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
-import { TextField } from "../../../components/TextField";
 import { useI18n } from "../../../i18n";
+import { PasswordField } from "../PasswordField";
 import { MIN_PASSWORD_LENGTH, validatePassword } from "./passwordValidation";
 
 export function NewPasswordForm({
@@ -27,17 +27,13 @@ export function NewPasswordForm({
   return (
     <>
       <Notice message={t("backup.password.warning")} />
-      <TextField
-        secureTextEntry
-        autoCapitalize="none"
+      <PasswordField
         label={t("backup.password.label")}
         value={password}
         onChangeText={setPassword}
         error={error === "mismatch" ? undefined : message}
       />
-      <TextField
-        secureTextEntry
-        autoCapitalize="none"
+      <PasswordField
         label={t("backup.password.repeatLabel")}
         value={repetition}
         onChangeText={setRepetition}

@@ -5,6 +5,8 @@ import { toDayKey } from "../../../domain/dates";
 import { formatDiaryCsv } from "../csv/formatDiaryCsv";
 import { formatDiaryJson } from "../json/formatDiaryJson";
 import { type ProgressListener, scaleProgress } from "../progress/progress";
+import { FileError } from "../source/fileError";
+import { MAX_FILE_BYTE_COUNT } from "../source/fileSizeLimit";
 
 export type ExportRequest = { format: "json" | "csv" } | { format: "backup"; password: string };
 
@@ -31,13 +33,18 @@ async function writeVerifiedBackup(
   }
 }
 
-/** Writes a snapshot of the diary to a temporary file, which replaces any earlier export. */
+/**
+ * Writes a snapshot of the diary to a temporary file, which replaces any earlier export. Rejects
+ * with a `FileError` for a JSON export or backup that an import would refuse for its size, and
+ * writes nothing once `signal` is aborted.
+ */
 export async function createExportFile(
   database: Database,
   services: StorageServices,
   request: ExportRequest,
   now: Date,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<ExportFile> {
   const { fileTransfer } = services;
   const diary = await database.runTransaction((transaction) =>
@@ -53,10 +60,15 @@ export async function createExportFile(
   await fileTransfer.deleteTemporaryFiles();
   const path = await fileTransfer.createTemporaryPath(`${prefix}-${toDayKey(now)}.${extension}`);
   try {
+    if (signal?.aborted) throw new Error("signal was aborted before the file was written.");
     if (request.format === "backup") {
       await writeVerifiedBackup(services, path, request.password, text);
     } else {
       await fileTransfer.writeText(path, text);
+    }
+    const mustBeRestorable = request.format !== "csv";
+    if (mustBeRestorable && (await fileTransfer.readBytes(path)).length > MAX_FILE_BYTE_COUNT) {
+      throw new FileError("tooLarge");
     }
   } catch (error) {
     await fileTransfer.deleteTemporaryFiles();

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { countRecordsCreatedAfter } from "../../../db/repositories/transfer";
+import { countRecordsInsertedAfter } from "../../../db/repositories/transfer";
 import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
 
-/** Counts the records created after the instant `createdAfter`, or all of them for `null`. */
-export function useRecordCount(createdAfter: string | null): UseQueryResult<number> {
-  return useDiaryQuery(["recordsCreatedAfter", createdAfter], (database) =>
-    countRecordsCreatedAfter(database, createdAfter),
+/** Counts the records inserted after the instant `insertedAfter`, or all of them for `null`. */
+export function useRecordCount(insertedAfter: string | null): UseQueryResult<number> {
+  return useDiaryQuery(["recordsInsertedAfter", insertedAfter], (database) =>
+    countRecordsInsertedAfter(database, insertedAfter),
   );
 }

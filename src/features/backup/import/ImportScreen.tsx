@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { useI18n } from "../../../i18n";
-import { ProgressStep } from "./ImportFrame";
 import { OpenedFileSteps } from "./OpenedFileSteps";
 import { PasswordStep } from "./PasswordStep";
+import { ProgressStep } from "./ProgressStep";
 import { RefusalStep } from "./RefusalStep";
 import { StartStep } from "./StartStep";
 import { useImportFile } from "./useImportFile";
@@ -17,7 +17,7 @@ export function ImportScreen(): ReactElement {
     case "start":
       return <StartStep onPick={onPick} />;
     case "reading":
-      return <ProgressStep label={t("backup.import.reading")} share={progress} />;
+      return <ProgressStep label={t("backup.import.reading")} completedFraction={progress} />;
     case "encrypted":
       return <PasswordStep fileName={phase.name} onUnlock={unlockBackup} />;
     case "refused":

@@ -1,6 +1,6 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ReadError } from "../../../components/QueryView";
 import { useDiaryMutation } from "../../../hooks/useDiaryMutation";
@@ -13,7 +13,8 @@ import { PreviewStep } from "../preview/PreviewStep";
 import { useProgress } from "../progress/useProgress";
 import type { ImportSource } from "../source/importSource";
 import { DoneStep } from "./DoneStep";
-import { ImportFrame, ProgressStep } from "./ImportFrame";
+import { ImportFrame } from "./ImportFrame";
+import { ProgressStep } from "./ProgressStep";
 import type { OpenedFile } from "./useImportFile";
 
 interface OpenedFileStepsProps {
@@ -26,14 +27,12 @@ export function OpenedFileSteps({ file, onPick }: OpenedFileStepsProps): ReactEl
   const { t, timeZone } = useI18n();
   const { clock, crypto } = useServices();
   const [options, setOptions] = useState(() => getInitialOptions(file.content));
-  const [previewShare, onPreviewProgress] = useProgress();
-  const [importShare, onImportProgress] = useProgress();
-  // A ref, because a second tap can arrive before a state change has rendered.
-  const isImportingRef = useRef(false);
+  const [previewFraction, onPreviewProgress] = useProgress();
+  const [importFraction, onImportProgress] = useProgress();
   const createUuid = (): string => crypto.createUuid();
 
   const mutation = useDiaryMutation((database, source: ImportSource) =>
-    runImport(database, source, createUuid, onImportProgress),
+    runImport(database, source, clock.getNow(), createUuid, onImportProgress),
   );
   // Leaving would hide a failure from the user.
   usePreventRemove(mutation.isPending, () => undefined);
@@ -52,19 +51,9 @@ export function OpenedFileSteps({ file, onPick }: OpenedFileStepsProps): ReactEl
     },
   );
 
-  function startImport(source: ImportSource): void {
-    if (isImportingRef.current) return;
-    isImportingRef.current = true;
-    mutation.mutate(source, {
-      onError() {
-        isImportingRef.current = false;
-      },
-    });
-  }
-
   if (mutation.isSuccess) return <DoneStep recordCount={mutation.data.additions.records.length} />;
   if (mutation.isPending) {
-    return <ProgressStep label={t("backup.import.writing")} share={importShare} />;
+    return <ProgressStep label={t("backup.import.writing")} completedFraction={importFraction} />;
   }
   if (query.isError) {
     return (
@@ -74,7 +63,9 @@ export function OpenedFileSteps({ file, onPick }: OpenedFileStepsProps): ReactEl
     );
   }
   if (!query.data)
-    return <ProgressStep label={t("backup.import.comparing")} share={previewShare} />;
+    return (
+      <ProgressStep label={t("backup.import.comparing")} completedFraction={previewFraction} />
+    );
   return (
     <PreviewStep
       fileName={file.name}
@@ -83,7 +74,7 @@ export function OpenedFileSteps({ file, onPick }: OpenedFileStepsProps): ReactEl
       options={options}
       importError={mutation.error}
       onChangeOptions={setOptions}
-      onImport={startImport}
+      onImport={mutation.mutate}
       onPick={onPick}
     />
   );

@@ -2,9 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "../../../components/Button";
-import { TextField } from "../../../components/TextField";
 import { useI18n } from "../../../i18n";
-import { ImportFrame, StepHeading } from "./ImportFrame";
+import { PasswordField } from "../PasswordField";
+import { ImportFrame } from "./ImportFrame";
+import { StepHeading } from "./StepHeading";
 
 interface PasswordStepProps {
   fileName: string;
@@ -36,9 +37,7 @@ export function PasswordStep({ fileName, onUnlock }: PasswordStepProps): ReactEl
         title={t("backup.password.enterTitle")}
         message={t("backup.password.enterMessage")}
       />
-      <TextField
-        secureTextEntry
-        autoCapitalize="none"
+      <PasswordField
         label={t("backup.password.label")}
         value={password}
         onChangeText={setPassword}

@@ -9,8 +9,8 @@ import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { type Translate, useI18n } from "../../../i18n";
 import { MAX_COLUMN_COUNT } from "../csv/csvTable";
 import { FileError } from "../source/fileError";
+import { MAX_FILE_MEGABYTES } from "../source/fileSizeLimit";
 import { ImportFrame } from "./ImportFrame";
-import { MAX_FILE_MEGABYTES } from "./readImportFile";
 
 function getRefusalMessage(t: Translate, error: unknown): string {
   if (isDiskFullError(error)) return t("common.errors.diskFull");

@@ -7,7 +7,8 @@ import { FeatureRow } from "../../../components/FeatureRow";
 import { Text } from "../../../components/Text";
 import { useI18n } from "../../../i18n";
 import { spacing } from "../../../styles/tokens";
-import { ImportFrame, StepHeading } from "./ImportFrame";
+import { ImportFrame } from "./ImportFrame";
+import { StepHeading } from "./StepHeading";
 
 const FILE_KINDS = [
   { name: "backup", icon: "lock-closed" },

@@ -8,9 +8,6 @@ import type { ProgressListener } from "../progress/progress";
 import { FileError } from "../source/fileError";
 import type { ImportSource } from "../source/importSource";
 
-export const MAX_FILE_MEGABYTES = 100;
-export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1_000_000;
-
 export type FileContent =
   | { format: "json"; source: ImportSource }
   | { format: "csv"; rows: CsvRow[]; suggestedMapping: MappedColumn[] };
@@ -46,7 +43,7 @@ export async function readImportFile(
   if (/^\s*(\{|\[\s*[{\]])/.test(text)) {
     return { format: "json", source: await parseDiaryJson(text, onProgress) };
   }
-  const { columns, rows } = parseCsvTable(text);
+  const { columns, rows } = await parseCsvTable(text, onProgress);
   return { format: "csv", rows, suggestedMapping: suggestMapping(columns, storedFields) };
 }
 

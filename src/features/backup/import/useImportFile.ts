@@ -1,17 +1,14 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { getCustomFields } from "../../../db/repositories/customFields";
+import { useExclusiveTask } from "../../../hooks/useExclusiveTask";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { WrongPasswordError } from "../../../services/encryptedBackup";
 import { useProgress } from "../progress/useProgress";
 import { FileError } from "../source/fileError";
-import {
-  type FileContent,
-  MAX_FILE_BYTE_COUNT,
-  readBackup,
-  readImportFile,
-} from "./readImportFile";
+import { MAX_FILE_BYTE_COUNT } from "../source/fileSizeLimit";
+import { type FileContent, readBackup, readImportFile } from "./readImportFile";
 
 export interface OpenedFile {
   /** Tells two picks of the same name apart. */
@@ -43,8 +40,7 @@ export function useImportFile(): ImportFileState {
   const { database } = useSession();
   const [phase, setPhase] = useState<FilePhase>({ status: "start" });
   const [progress, onProgress] = useProgress();
-  // A ref, because a second tap can arrive before a state change has rendered.
-  const isPickingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   const encryptedPath = phase.status === "encrypted" ? phase.path : null;
   useEffect(() => {
@@ -81,14 +77,10 @@ export function useImportFile(): ImportFileState {
   return {
     phase,
     progress,
-    async pickFile() {
-      if (isPickingRef.current) return;
-      isPickingRef.current = true;
-      setPhase(
-        await readPickedFile().catch((error: unknown): FilePhase => ({ status: "refused", error })),
-      );
-      isPickingRef.current = false;
-    },
+    pickFile: () =>
+      runExclusively(() =>
+        readPickedFile().then(setPhase, (error: unknown) => setPhase({ status: "refused", error })),
+      ),
     async unlockBackup(password) {
       if (phase.status !== "encrypted") return true;
       try {

@@ -6,6 +6,7 @@ import { type DiaryRecord, getAllItemIds } from "../../../domain/record";
 import { getNameKey } from "../../../domain/text";
 import { type ProgressListener, scaleProgress, visitInBatches } from "../progress/progress";
 import type { ImportSource } from "../source/importSource";
+import { assignDistinctLabels } from "./fieldLabels";
 import { matchDefinitions } from "./matchDefinitions";
 import { matchRecords, type RecordMatch } from "./matchRecords";
 
@@ -75,7 +76,8 @@ async function createPlan(
     getNameKey: (item) => getNameKey(item.name),
     createUuid,
   });
-  const fields = matchDefinitions(source.fields, stored.fields, {
+  const fileFields = assignDistinctLabels(source.fields, stored.fields);
+  const fields = matchDefinitions(fileFields, stored.fields, {
     getGroup: (field) => field.type,
     getNameKey: (field) => getNameKey(field.label),
     createUuid,
@@ -120,13 +122,19 @@ export function planImport(
 export function runImport(
   database: Database,
   source: ImportSource,
+  now: Date,
   createUuid: () => string,
   onProgress: ProgressListener,
 ): Promise<ImportPlan> {
   return database.runTransaction(async (transaction) => {
     const onPlanProgress = scaleProgress(onProgress, 0, 0.2);
     const plan = await createPlan(transaction, source, createUuid, onPlanProgress);
-    await insertDiary(transaction, plan.additions, scaleProgress(onProgress, 0.2, 1));
+    await insertDiary(
+      transaction,
+      plan.additions,
+      now.toISOString(),
+      scaleProgress(onProgress, 0.2, 1),
+    );
     return plan;
   });
 }

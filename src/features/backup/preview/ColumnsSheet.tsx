@@ -5,29 +5,10 @@ import { ListRow } from "../../../components/ListRow";
 import { OptionSheet } from "../../../components/OptionSheet";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
-import { type MessageKey, type Translate, useI18n } from "../../../i18n";
+import { type Translate, useI18n } from "../../../i18n";
 import { assignTarget, type ColumnTarget, type MappedColumn } from "../csv/columnMapping";
 import { shortenText } from "./shortenText";
-
-const TARGET_LABELS: Record<ColumnTarget, MessageKey> = {
-  date: "editor.date",
-  time: "editor.time",
-  end: "backup.columns.end",
-  durationMin: "record.duration",
-  partner: "common.listName.partner",
-  place: "record.place",
-  protection: "record.protection",
-  rating: "editor.rating",
-  clothing: "common.listName.clothing",
-  prop: "common.listName.prop",
-  pose: "common.listName.pose",
-  notes: "editor.notes",
-  calories: "record.calories",
-  hrAvg: "record.hrAvg",
-  hrMax: "record.hrMax",
-  custom: "backup.preview.customField",
-  ignored: "backup.columns.ignored",
-};
+import { TARGET_LABELS } from "./targetLabels";
 
 function getColumnName(t: Translate, { title, index }: MappedColumn): string {
   return shortenText(title) || t("backup.columns.untitled", { number: index + 1 });

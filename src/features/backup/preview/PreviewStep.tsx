@@ -7,7 +7,8 @@ import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { useI18n } from "../../../i18n";
 import type { CsvOptions } from "../csv/readCsvSource";
-import { ImportFrame, StepHeading } from "../import/ImportFrame";
+import { ImportFrame } from "../import/ImportFrame";
+import { StepHeading } from "../import/StepHeading";
 import type { ImportSource } from "../source/importSource";
 import { ColumnsRow, ColumnsSheet } from "./ColumnsSheet";
 import { FirstRecord } from "./FirstRecord";
@@ -37,6 +38,12 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
   const needsDateColumn = isCsv && !options.mapping.some(({ target }) => target === "date");
   const questionCount = needsDateColumn ? 1 : preview.openQuestions.length;
   const hasAdditions = count + items.length + fields.length > 0;
+
+  function getTitle(): string {
+    if (needsDateColumn) return t("backup.preview.needsDateTitle");
+    if (count > 0) return t("backup.preview.title", { count });
+    return t(questionCount > 0 ? "backup.preview.needsAnswerTitle" : "backup.preview.emptyTitle");
+  }
 
   function getStatusMessage(): string {
     if (questionCount > 0) return t("backup.preview.openQuestions", { count: questionCount });
@@ -70,11 +77,7 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
 
   return (
     <ImportFrame footer={footer}>
-      <StepHeading
-        fileName={props.fileName}
-        title={count > 0 ? t("backup.preview.title", { count }) : t("backup.preview.emptyTitle")}
-        message={getStatusMessage()}
-      />
+      <StepHeading fileName={props.fileName} title={getTitle()} message={getStatusMessage()} />
       {needsDateColumn && (
         <Notice
           message={t("backup.columns.needsDate")}

@@ -7,15 +7,15 @@ import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useI18n } from "../../../i18n";
 import { corners, spacing } from "../../../styles/tokens";
 
-interface ProgressBarProps {
+export interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
-  share: number;
+  completedFraction: number;
 }
 
-export function ProgressBar({ label, share }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, completedFraction }: ProgressBarProps): ReactElement {
   const { formatPercent } = useI18n();
-  const percentage = Math.round(share * 100);
+  const percentage = Math.round(completedFraction * 100);
   useAnnouncement(label);
   return (
     <View
@@ -32,7 +32,7 @@ export function ProgressBar({ label, share }: ProgressBarProps): ReactElement {
           {label}
         </Text>
         <Text variant="mono" color="textMuted">
-          {formatPercent(share)}
+          {formatPercent(completedFraction)}
         </Text>
       </View>
       <View style={styles.track}>

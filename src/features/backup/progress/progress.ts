@@ -1,5 +1,5 @@
-/** Receives the finished share of a task, from 0 to 1. */
-export type ProgressListener = (share: number) => void;
+/** Receives the completed fraction of a task, from 0 to 1. */
+export type ProgressListener = (completedFraction: number) => void;
 
 const BATCH_SIZE = 500;
 
@@ -9,7 +9,7 @@ export function scaleProgress(
   from: number,
   to: number,
 ): ProgressListener {
-  return (share) => onProgress(from + share * (to - from));
+  return (completedFraction) => onProgress(from + completedFraction * (to - from));
 }
 
 /** Calls `visitValue` for each value, and yields to the event loop between batches. */

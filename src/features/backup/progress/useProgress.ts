@@ -4,8 +4,11 @@ import type { ProgressListener } from "./progress";
 
 const STEP_COUNT = 50;
 
-/** Holds the share of a task in coarse steps, so that a long task does not render per batch. */
-export function useProgress(): [share: number, onProgress: ProgressListener] {
-  const [share, setShare] = useState(0);
-  return [share, (exactShare) => setShare(Math.floor(exactShare * STEP_COUNT) / STEP_COUNT)];
+/** Holds the completed fraction of a task in coarse steps, to avoid a render per batch. */
+export function useProgress(): [completedFraction: number, onProgress: ProgressListener] {
+  const [completedFraction, setCompletedFraction] = useState(0);
+  return [
+    completedFraction,
+    (exactFraction) => setCompletedFraction(Math.floor(exactFraction * STEP_COUNT) / STEP_COUNT),
+  ];
 }

@@ -1,5 +1,9 @@
 import type { DiaryRecord } from "../../../domain/record";
-import { type NumberField, validateRecordValues } from "../../../domain/recordValidation";
+import {
+  NUMBER_FIELDS,
+  type NumberField,
+  validateRecordValues,
+} from "../../../domain/recordValidation";
 
 export type RowErrorReason =
   | NumberField
@@ -7,6 +11,7 @@ export type RowErrorReason =
   | "notesTooLong"
   | "date"
   | "time"
+  | "missingMeridiem"
   | "future"
   | "tooEarly"
   | "rating"
@@ -63,7 +68,7 @@ export function assertRecordValues(
   const errors = validateRecordValues(record);
   if (errors.notes) throw new RowError("notesTooLong", locateValue("notes"));
   if (errors.hrMax === "belowAverage") throw new RowError("belowAverage", locateValue("hrMax"));
-  for (const field of ["durationMin", "calories", "hrAvg", "hrMax"] as const) {
+  for (const field of NUMBER_FIELDS) {
     if (errors[field]) throw new RowError(field, locateValue(field));
   }
 }

@@ -23,6 +23,8 @@ export const backup: Messages["backup"] = {
     shared: "Die Datei ging an die gewählte App. Prüfe, ob sie dort angekommen ist.",
     failed:
       "Die Datei konnte nicht erstellt oder geteilt werden. Dein Tagebuch ist unverändert. Bitte versuche es erneut.",
+    tooLarge:
+      "Die Datei wäre größer als %{maxMegabytes} MB. Mehr kann Linen nicht wiederherstellen, deshalb wurde sie nicht erstellt. Du kannst weiterhin als Tabelle exportieren.",
   },
   password: {
     label: "Passwort",
@@ -93,6 +95,8 @@ export const backup: Messages["backup"] = {
   preview: {
     title: { one: "%{count} neuer Eintrag", other: "%{count} neue Einträge" },
     emptyTitle: "Keine neuen Einträge",
+    needsDateTitle: "Wähle die Datumsspalte",
+    needsAnswerTitle: "Deine Antwort fehlt noch",
     openQuestions: {
       one: "%{count} Frage vor dem Import",
       other: "%{count} Fragen vor dem Import",
@@ -142,6 +146,8 @@ export const backup: Messages["backup"] = {
     value: "%{field}: %{value}",
     date: "Gib ein gültiges Datum ein, etwa 2025-03-24.",
     time: "Gib eine Uhrzeit ein, etwa 21:30.",
+    missingMeridiem:
+      "Es ist unklar, ob Beginn und Ende vor oder nach Mittag liegen. Schreibe beide im 24-Stunden-Format, etwa 09:30 und 21:30.",
     rating: "Gib als Bewertung eine ganze Zahl von 1 bis 5 ein.",
     protection: "Gib einen dieser Werte ein: %{names}.",
     notesTooLong: "Notizen dürfen bis zu %{max} Zeichen haben.",

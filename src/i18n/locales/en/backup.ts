@@ -20,6 +20,8 @@ export const backup = {
     preparing: "Preparing your file",
     shared: "The file went to the app you chose. Check that it arrived there.",
     failed: "The file couldn’t be made or shared. Your diary hasn’t changed. Please try again.",
+    tooLarge:
+      "This file would be larger than %{maxMegabytes} MB, the most that Linen can restore, so it wasn’t made. You can still export as a spreadsheet.",
   },
   password: {
     label: "Password",
@@ -86,6 +88,8 @@ export const backup = {
   preview: {
     title: { one: "%{count} record to add", other: "%{count} records to add" },
     emptyTitle: "No records to add",
+    needsDateTitle: "Choose the date column",
+    needsAnswerTitle: "Your answer is needed",
     openQuestions: {
       one: "%{count} question before importing",
       other: "%{count} questions before importing",
@@ -135,6 +139,8 @@ export const backup = {
     value: "%{field}: %{value}",
     date: "Enter a date that exists, such as 2025-03-24.",
     time: "Enter a time such as 21:30 or 9:30 PM.",
+    missingMeridiem:
+      "It isn’t clear whether the start and end are AM or PM. Add AM or PM to both, or write them like 09:30 and 21:30.",
     rating: "Enter a whole rating from 1 to 5.",
     protection: "Enter one of these: %{names}.",
     notesTooLong: "Notes can have up to %{max} characters.",

@@ -26,6 +26,8 @@ export const backup: Messages["backup"] = {
     shared: "El archivo se envió a la app que elegiste. Comprueba que haya llegado.",
     failed:
       "No se pudo crear o compartir el archivo. Tu diario no ha cambiado. Inténtalo de nuevo.",
+    tooLarge:
+      "El archivo ocuparía más de %{maxMegabytes} MB, el máximo que Linen puede restaurar, así que no se creó. Aún puedes exportar como hoja de cálculo.",
   },
   password: {
     label: "Contraseña",
@@ -94,6 +96,8 @@ export const backup: Messages["backup"] = {
   preview: {
     title: { one: "%{count} registro por añadir", other: "%{count} registros por añadir" },
     emptyTitle: "No hay registros por añadir",
+    needsDateTitle: "Elige la columna de la fecha",
+    needsAnswerTitle: "Falta tu respuesta",
     openQuestions: {
       one: "%{count} pregunta antes de importar",
       other: "%{count} preguntas antes de importar",
@@ -143,6 +147,8 @@ export const backup: Messages["backup"] = {
     value: "%{field}: %{value}",
     date: "Escribe una fecha que exista, como 2025-03-24.",
     time: "Escribe una hora como 21:30 o 9:30 PM.",
+    missingMeridiem:
+      "No está claro si el inicio y el fin son AM o PM. Añade AM o PM a ambos, o escríbelos como 09:30 y 21:30.",
     rating: "Escribe una valoración de 1 a 5, sin decimales.",
     protection: "Escribe una de estas opciones: %{names}.",
     notesTooLong: "Las notas pueden tener hasta %{max} caracteres.",

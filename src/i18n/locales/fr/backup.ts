@@ -23,6 +23,8 @@ export const backup: Messages["backup"] = {
     shared: "Le fichier a été transmis à l’app choisie. Vérifiez qu’il est bien arrivé.",
     failed:
       "Impossible de créer ou de partager le fichier. Votre journal n’a pas changé. Veuillez réessayer.",
+    tooLarge:
+      "Ce fichier dépasserait %{maxMegabytes} Mo, le maximum que Linen peut restaurer. Il n’a donc pas été créé. L’export pour tableur reste possible.",
   },
   password: {
     label: "Mot de passe",
@@ -95,6 +97,8 @@ export const backup: Messages["backup"] = {
   preview: {
     title: { one: "%{count} entrée à ajouter", other: "%{count} entrées à ajouter" },
     emptyTitle: "Aucune entrée à ajouter",
+    needsDateTitle: "Choisissez la colonne de la date",
+    needsAnswerTitle: "Votre réponse est nécessaire",
     openQuestions: {
       one: "%{count} question avant d’importer",
       other: "%{count} questions avant d’importer",
@@ -144,6 +148,8 @@ export const backup: Messages["backup"] = {
     value: "%{field} : %{value}",
     date: "Saisissez une date qui existe, comme 2025-03-24.",
     time: "Saisissez une heure comme 21:30 ou 9:30 PM.",
+    missingMeridiem:
+      "Impossible de savoir si le début et la fin sont avant ou après midi. Écrivez-les au format 24 heures, comme 09:30 et 21:30.",
     rating: "Saisissez une évaluation de 1 à 5, sans décimale.",
     protection: "Saisissez l’une de ces valeurs : %{names}.",
     notesTooLong: "Les notes sont limitées à %{max} caractères.",

@@ -20,6 +20,8 @@ export const backup: Messages["backup"] = {
     shared: "選択したアプリにファイルを渡しました。届いているか確認してください。",
     failed:
       "ファイルを作成または共有できませんでした。日記は変更されていません。もう一度お試しください。",
+    tooLarge:
+      "Linenが復元できる上限の%{maxMegabytes} MBを超えるため、ファイルは作成されませんでした。CSVでの書き出しは引き続き利用できます。",
   },
   password: {
     label: "パスワード",
@@ -86,6 +88,8 @@ export const backup: Messages["backup"] = {
   preview: {
     title: { other: "追加する記録は%{count}件" },
     emptyTitle: "追加する記録はありません",
+    needsDateTitle: "日付の列を選択してください",
+    needsAnswerTitle: "回答が必要です",
     openQuestions: { other: "読み込む前の確認が%{count}件あります" },
     ready: "読み込みの準備ができました",
     nothingNew: "このファイルに新しい内容はありません",
@@ -126,6 +130,8 @@ export const backup: Messages["backup"] = {
     value: "%{field}：%{value}",
     date: "2025-03-24のように、実在する日付を入力してください。",
     time: "21:30のように時刻を入力してください。",
+    missingMeridiem:
+      "開始と終了が午前か午後かわかりません。09:30や21:30のように24時間表記で入力してください。",
     rating: "評価は1〜5の整数で入力してください。",
     protection: "次のいずれかを入力してください：%{names}。",
     notesTooLong: "メモは%{max}文字までです。",

@@ -23,6 +23,8 @@ export const backup: Messages["backup"] = {
     shared: "O arquivo foi enviado ao app que você escolheu. Confira se ele chegou lá.",
     failed:
       "Não foi possível criar ou compartilhar o arquivo. Seu diário não mudou. Tente de novo.",
+    tooLarge:
+      "O arquivo teria mais de %{maxMegabytes} MB, o máximo que o Linen consegue restaurar, por isso não foi criado. Você ainda pode exportar como planilha.",
   },
   password: {
     label: "Senha",
@@ -90,6 +92,8 @@ export const backup: Messages["backup"] = {
   preview: {
     title: { one: "%{count} registro a adicionar", other: "%{count} registros a adicionar" },
     emptyTitle: "Nenhum registro a adicionar",
+    needsDateTitle: "Escolha a coluna da data",
+    needsAnswerTitle: "Falta a sua resposta",
     openQuestions: {
       one: "%{count} pergunta antes de importar",
       other: "%{count} perguntas antes de importar",
@@ -139,6 +143,8 @@ export const backup: Messages["backup"] = {
     value: "%{field}: %{value}",
     date: "Digite uma data que exista, como 2025-03-24.",
     time: "Digite um horário como 21:30 ou 9:30 PM.",
+    missingMeridiem:
+      "Não está claro se o início e o término são antes ou depois do meio-dia. Escreva os dois no formato de 24 horas, como 09:30 e 21:30.",
     rating: "Digite uma avaliação de 1 a 5, sem decimais.",
     protection: "Digite uma destas opções: %{names}.",
     notesTooLong: "As anotações podem ter até %{max} caracteres.",

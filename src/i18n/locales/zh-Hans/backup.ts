@@ -18,6 +18,7 @@ export const backup: Messages["backup"] = {
     preparing: "正在准备文件",
     shared: "文件已发送到你选择的应用，请确认是否已收到。",
     failed: "无法生成或分享文件。你的日记没有变化，请重试。",
+    tooLarge: "文件将超过 Linen 可恢复的上限 %{maxMegabytes} MB，因此未生成。你仍可导出为表格。",
   },
   password: {
     label: "备份密码",
@@ -76,6 +77,8 @@ export const backup: Messages["backup"] = {
   preview: {
     title: { other: "将添加 %{count} 条记录" },
     emptyTitle: "没有可添加的记录",
+    needsDateTitle: "请选择日期列",
+    needsAnswerTitle: "需要你的确认",
     openQuestions: { other: "导入前有 %{count} 个问题需要确认" },
     ready: "可以导入了",
     nothingNew: "此文件中没有新内容",
@@ -115,6 +118,8 @@ export const backup: Messages["backup"] = {
     value: "%{field}：%{value}",
     date: "请输入有效日期，例如 2025-03-24。",
     time: "请输入时间，例如 21:30。",
+    missingMeridiem:
+      "无法确定开始和结束时间是上午还是下午。请都使用 24 小时制，例如 09:30 和 21:30。",
     rating: "请输入 1 到 5 的整数评分。",
     protection: "请输入以下其中一项：%{names}。",
     notesTooLong: "备注最多 %{max} 个字符。",

@@ -1,0 +1,2 @@
+export const MAX_FILE_MEGABYTES = 100;
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1_000_000;
