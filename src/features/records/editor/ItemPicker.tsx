@@ -94,7 +94,7 @@ export function ItemPicker(props: ItemPickerProps): ReactElement {
       {validation.status === "valid" && (
         <Button
           size="small"
-          variant="secondary"
+          variant={isAdding ? "primary" : "secondary"}
           icon="plus"
           label={t("editor.addNamed", { name: validation.name })}
           onPress={submitText}

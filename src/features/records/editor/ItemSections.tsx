@@ -89,7 +89,8 @@ export function ItemSections({
       <Sheet
         isOpen={picker !== null}
         title={picker ? t(`common.listName.${picker.kind}`) : ""}
-        closeControl="done"
+        // "Done" would suggest that it adds the typed name.
+        closeControl={picker?.isAdding ? "icon" : "done"}
         hasVirtualizedList
         onClose={() => setPicker(null)}
       >

@@ -124,7 +124,6 @@ const styles = StyleSheet.create({
     flexBasis,
     flexGrow: 1,
     gap: 0,
-    justifyContent: "space-between",
     paddingVertical: 14,
   }),
   figure: { alignItems: "baseline", columnGap: spacing.xs, flexDirection: "row", flexWrap: "wrap" },

@@ -28,9 +28,9 @@ export const statistics: Messages["statistics"] = {
   },
   summary: {
     recordCount: "Einträge",
-    averageRating: "Mittlere Bewertung",
+    averageRating: "Ø Bewertung",
     totalDuration: "Gesamtdauer",
-    averageDuration: "Mittlere Dauer",
+    averageDuration: "Ø Dauer",
     ratingScale: "/ 5",
     ratingOutOfFive: "%{rating} von 5",
     notRated: "Nicht bewertet",
