@@ -10,6 +10,7 @@ CREATE TABLE list_item (
   emoji TEXT,
   archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
   sort_order INTEGER NOT NULL,
+  record_count INTEGER NOT NULL DEFAULT 0,
   UNIQUE (kind, name_key)
 ) STRICT, WITHOUT ROWID;
 
@@ -21,6 +22,7 @@ CREATE TABLE record (
   location_id TEXT REFERENCES list_item (id),
   protection TEXT NOT NULL CHECK (protection IN ('none', 'condom', 'pill', 'iud', 'other')),
   rating INTEGER CHECK (rating BETWEEN 1 AND 5),
+  has_partner INTEGER NOT NULL CHECK (has_partner IN (0, 1)),
   notes TEXT NOT NULL CHECK (length(notes) <= 2000),
   notes_folded TEXT NOT NULL,
   calories INTEGER CHECK (calories BETWEEN 0 AND 5000),
@@ -31,7 +33,7 @@ CREATE TABLE record (
   updated_at TEXT NOT NULL,
   inserted_at TEXT NOT NULL
 ) STRICT;
-CREATE INDEX record_by_start ON record (start_at, id, rating, duration_min, protection);
+CREATE INDEX record_by_start ON record (start_at, id, rating, duration_min, protection, has_partner);
 CREATE INDEX record_by_location ON record (location_id, start_at, id, rating);
 CREATE INDEX record_by_insertion ON record (inserted_at);
 CREATE INDEX record_notes_by_start ON record (start_at, id, notes_folded) WHERE notes_folded <> '';
@@ -46,6 +48,23 @@ CREATE TABLE record_tag (
 CREATE INDEX record_tag_by_item ON record_tag (item_id, start_at, record_id, rating);
 CREATE TRIGGER record_updates_tags AFTER UPDATE OF start_at, rating ON record BEGIN
   UPDATE record_tag SET start_at = new.start_at, rating = new.rating WHERE record_id = new.id;
+END;
+
+CREATE TRIGGER tag_insert_counts_item AFTER INSERT ON record_tag BEGIN
+  UPDATE list_item SET record_count = record_count + 1 WHERE id = new.item_id;
+END;
+CREATE TRIGGER tag_delete_counts_item AFTER DELETE ON record_tag BEGIN
+  UPDATE list_item SET record_count = record_count - 1 WHERE id = old.item_id;
+END;
+CREATE TRIGGER record_insert_counts_place AFTER INSERT ON record BEGIN
+  UPDATE list_item SET record_count = record_count + 1 WHERE id = new.location_id;
+END;
+CREATE TRIGGER record_delete_counts_place AFTER DELETE ON record BEGIN
+  UPDATE list_item SET record_count = record_count - 1 WHERE id = old.location_id;
+END;
+CREATE TRIGGER record_update_counts_place AFTER UPDATE OF location_id ON record BEGIN
+  UPDATE list_item SET record_count = record_count - 1 WHERE id = old.location_id;
+  UPDATE list_item SET record_count = record_count + 1 WHERE id = new.location_id;
 END;
 
 CREATE TABLE custom_field (

@@ -33,10 +33,6 @@ const RECORD_ID_COLUMNS = { record: "id", record_tag: "record_id" };
 const EVERY_RECORD: TableCondition = { table: "record", sql: "true", parameters: [] };
 const NO_RECORD: TableCondition = { table: "record", sql: "false", parameters: [] };
 
-const HAS_NO_PARTNER = `NOT EXISTS (
-  SELECT 1 FROM record_tag CROSS JOIN list_item ON list_item.id = item_id
-  WHERE record_id = entry.id AND kind = 'partner')`;
-
 function toLikePattern(searchTerm: string): string {
   return `%${searchTerm.replace(/[\\%_]/g, "\\$&")}%`;
 }
@@ -64,7 +60,7 @@ async function getItemsRarestFirst(
 /** Returns the conditions that must all hold. The rarest item comes first, to lead the scan. */
 async function getFilterConditions(
   reader: SqlReader,
-  { itemIds = [], protection }: HistoryCriteria,
+  { itemIds = [], protection, hasNoPartner }: HistoryCriteria,
 ): Promise<TableCondition[]> {
   const items = await getItemsRarestFirst(reader, itemIds);
   if (itemIds.some((itemId) => !items.some(({ id }) => id === itemId))) return [NO_RECORD];
@@ -77,6 +73,7 @@ async function getFilterConditions(
   if (protection) {
     conditions.push({ table: "record", sql: "protection = ?", parameters: [protection] });
   }
+  if (hasNoPartner) conditions.push({ table: "record", sql: "NOT has_partner", parameters: [] });
   return conditions;
 }
 
@@ -120,14 +117,13 @@ async function getSearchConditions(
 }
 
 /** Returns the conditions on the columns that both tables have. */
-function getEntryConditions({ rating, period, hasNoPartner }: HistoryCriteria): SqlFragment[] {
+function getEntryConditions({ rating, period }: HistoryCriteria): SqlFragment[] {
   const conditions: SqlFragment[] = [];
   if (rating) conditions.push({ sql: "rating = ?", parameters: [rating] });
   if (period) {
     const { from, to } = getDayRange(period.firstDay, period.lastDay);
     conditions.push({ sql: "start_at >= ? AND start_at < ?", parameters: [from, to] });
   }
-  if (hasNoPartner) conditions.push({ sql: HAS_NO_PARTNER, parameters: [] });
   return conditions;
 }
 

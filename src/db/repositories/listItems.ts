@@ -10,11 +10,7 @@ import type { Database, SqlReader, Transaction } from "../database";
 type ListItemRow = Omit<CountedListItem, "archived"> & { archived: number };
 
 const SELECT_ITEMS = `
-  SELECT id, kind, name, color, emoji, archived, sort_order AS sortOrder,
-    CASE kind
-      WHEN 'place' THEN (SELECT count(*) FROM record WHERE location_id = list_item.id)
-      ELSE (SELECT count(*) FROM record_tag WHERE item_id = list_item.id)
-    END AS recordCount
+  SELECT id, kind, name, color, emoji, archived, sort_order AS sortOrder, record_count AS recordCount
   FROM list_item`;
 
 function toListItem(row: ListItemRow): CountedListItem {

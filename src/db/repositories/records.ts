@@ -34,20 +34,23 @@ const WRITE_BATCH_SIZE = 500;
 const UPSERT_RECORDS = `
   INSERT INTO record (
     id, start_at, time_zone, duration_min, location_id, protection, rating, notes, notes_folded,
-    calories, hr_avg, hr_max, health_source, created_at, updated_at, inserted_at)
+    calories, hr_avg, hr_max, health_source, created_at, updated_at, inserted_at, has_partner)
   SELECT
     value ->> 'id', value ->> 'startAt', value ->> 'timeZone', value ->> 'durationMin',
     value ->> 'locationId', value ->> 'protection', value ->> 'rating', value ->> 'notes',
     value ->> 'notesFolded', value ->> 'calories', value ->> 'hrAvg', value ->> 'hrMax',
-    value ->> 'healthSource', value ->> 'createdAt', value ->> 'updatedAt', value ->> 'insertedAt'
-  FROM json_each(?) WHERE true
+    value ->> 'healthSource', value ->> 'createdAt', value ->> 'updatedAt', value ->> 'insertedAt',
+    EXISTS (
+      SELECT 1 FROM json_each(entry.value, '$.itemIds') AS tag
+      CROSS JOIN list_item ON list_item.id = tag.value AND kind = 'partner')
+  FROM json_each(?) AS entry WHERE true
   ON CONFLICT (id) DO UPDATE SET
     start_at = excluded.start_at, time_zone = excluded.time_zone,
     duration_min = excluded.duration_min, location_id = excluded.location_id,
     protection = excluded.protection, rating = excluded.rating, notes = excluded.notes,
     notes_folded = excluded.notes_folded, calories = excluded.calories, hr_avg = excluded.hr_avg,
     hr_max = excluded.hr_max, health_source = excluded.health_source,
-    updated_at = excluded.updated_at`;
+    updated_at = excluded.updated_at, has_partner = excluded.has_partner`;
 
 const INSERT_TAGS = `
   INSERT INTO record_tag (record_id, item_id, start_at, rating)

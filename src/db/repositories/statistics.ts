@@ -21,16 +21,11 @@ type SummaryRow = Omit<Summary, "averageDurationMin" | "protectionCounts"> & {
 };
 
 async function getSummary(reader: SqlReader, { from, to }: TimeRange): Promise<Summary> {
-  // Each partner's tags are ordered by start_at, so DISTINCT is faster with it than on the id alone.
   const row = (await reader.getFirst(
     `SELECT count(*) AS recordCount, total(duration_min) AS totalDurationMin,
        avg(rating) AS averageRating, json_object(${PROTECTION_COUNTS}) AS protectionCounts,
-       count(*) - (SELECT count(*) FROM (
-         SELECT DISTINCT start_at, record_id
-         FROM list_item CROSS JOIN record_tag ON item_id = list_item.id
-         WHERE kind = 'partner' AND start_at >= ?1 AND start_at < ?2
-       )) AS noPartnerCount
-     FROM record WHERE start_at >= ?1 AND start_at < ?2`,
+       count(*) FILTER (WHERE NOT has_partner) AS noPartnerCount
+     FROM record WHERE start_at >= ? AND start_at < ?`,
     [from, to],
   )) as SummaryRow;
   return {

@@ -145,6 +145,6 @@ test("every statement reads records and tags through a covering index range", as
 
   const tableSteps = planSteps.filter((step) => /^(SCAN|SEARCH) record/.test(step));
   expect(tableSteps).toEqual(
-    Array(7).fill(expect.stringMatching(/COVERING INDEX .*start_at>\? AND start_at<\?/)),
+    Array(6).fill(expect.stringMatching(/COVERING INDEX .*start_at>\? AND start_at<\?/)),
   );
 });

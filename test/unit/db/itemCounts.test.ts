@@ -1,0 +1,56 @@
+import fc from "fast-check";
+
+import { getListItems } from "../../../src/db/repositories/listItems";
+import { deleteRecord, saveRecord } from "../../../src/db/repositories/records";
+import { getStatistics } from "../../../src/db/repositories/statistics";
+import { getPeriod } from "../../../src/domain/period";
+import type { DiaryRecord } from "../../../src/domain/record";
+import { buildItem, buildRecord } from "../../support/builders";
+import { openTestDatabase } from "../../support/testDatabase";
+
+const items = [
+  buildItem("partner", "Alex", { id: "alex" }),
+  buildItem("pose", "Spooning", { id: "pose" }),
+  buildItem("place", "Hotel", { id: "hotel" }),
+  buildItem("place", "Tent", { id: "tent" }),
+];
+
+const operations = fc.array(
+  fc.record({
+    isDeletion: fc.boolean(),
+    id: fc.constantFrom("first", "second", "third"),
+    itemIds: fc.subarray(["alex", "pose"]),
+    locationId: fc.constantFrom("hotel", "tent", null),
+  }),
+  { maxLength: 15 },
+);
+
+test("stored counts equal a recount after any saves, edits and deletions", async () => {
+  await fc.assert(
+    fc.asyncProperty(operations, async (sequence) => {
+      const database = await openTestDatabase({ items });
+      const recordsById = new Map<string, DiaryRecord>();
+      for (const { isDeletion, ...values } of sequence) {
+        if (isDeletion) {
+          await deleteRecord(database, values.id);
+          recordsById.delete(values.id);
+        } else {
+          await saveRecord(database, buildRecord(values));
+          recordsById.set(values.id, buildRecord(values));
+        }
+      }
+
+      const records = [...recordsById.values()];
+      for (const { id, recordCount } of await getListItems(database)) {
+        expect(recordCount).toBe(
+          records.filter((record) => [...record.itemIds, record.locationId].includes(id)).length,
+        );
+      }
+      const { noPartnerCount } = await getStatistics(database, getPeriod("year", "2027-01-22", 1));
+      expect(noPartnerCount).toBe(
+        records.filter((record) => !record.itemIds.includes("alex")).length,
+      );
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
