@@ -71,7 +71,8 @@ CREATE TABLE custom_field (
   id TEXT PRIMARY KEY,
   label TEXT NOT NULL CHECK (length(label) BETWEEN 1 AND 40),
   type TEXT NOT NULL CHECK (type IN ('text', 'number', 'bool')),
-  sort_order INTEGER NOT NULL
+  sort_order INTEGER NOT NULL,
+  record_count INTEGER NOT NULL DEFAULT 0
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE custom_value (
@@ -81,6 +82,12 @@ CREATE TABLE custom_value (
   PRIMARY KEY (record_id, field_id)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX custom_value_by_field ON custom_value (field_id);
+CREATE TRIGGER value_insert_counts_field AFTER INSERT ON custom_value BEGIN
+  UPDATE custom_field SET record_count = record_count + 1 WHERE id = new.field_id;
+END;
+CREATE TRIGGER value_delete_counts_field AFTER DELETE ON custom_value BEGIN
+  UPDATE custom_field SET record_count = record_count - 1 WHERE id = old.field_id;
+END;
 
 CREATE TABLE settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -23,8 +23,7 @@ export async function insertCustomField(
 
 export function getCountedCustomFields(reader: SqlReader): Promise<CountedCustomField[]> {
   return reader.getAll<CountedCustomField>(
-    `SELECT id, label, type, sort_order AS sortOrder,
-       (SELECT count(*) FROM custom_value WHERE field_id = custom_field.id) AS recordCount
+    `SELECT id, label, type, sort_order AS sortOrder, record_count AS recordCount
      FROM custom_field ORDER BY sort_order`,
   );
 }
