@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import { type HealthMode, SLOW_READ_DELAY_MS } from "../../dev/fakes/health";
 import { getLatestRecords } from "../../src/db/repositories/records";
@@ -198,4 +199,9 @@ describe("Health in Settings", () => {
     await pressControl("Open settings");
     expect(screen.getByRole("alert")).toHaveTextContent(/The settings couldn’t be opened/);
   });
+});
+
+test("names Health Connect on Android only", async () => {
+  await renderApp({ url: "/health" });
+  expect(screen.queryAllByText("Health Connect")).toHaveLength(Platform.OS === "android" ? 1 : 0);
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 
 import { Card } from "../../components/Card";
 import { FeatureRow } from "../../components/FeatureRow";
@@ -26,6 +27,13 @@ export function HealthScreen(): ReactElement {
       </QueryView>
       <Section title={t("health.factsTitle")}>
         <Card>
+          {Platform.OS === "android" && (
+            <FeatureRow
+              icon="device-phone-mobile"
+              title={t("health.androidStoreName")}
+              description={t("health.androidStoreDescription")}
+            />
+          )}
           {FACTS.map(({ name, icon }) => (
             <FeatureRow
               key={name}

@@ -41,7 +41,9 @@ export function ItemList({ items, ...handlers }: ItemListProps): ReactElement {
       contentContainerStyle={{ paddingBottom, paddingTop: spacing.xs }}
       renderItem={({ item: row }) => (
         <View style={styles.row(row.isLast)}>
-          {row.isFirst && row.item.archived && <SectionHeading title={t("common.archived")} />}
+          {row.isFirst && row.item.archived && (
+            <SectionHeading title={t("lists.archivedSection")} />
+          )}
           <ItemRow {...row} {...handlers} />
         </View>
       )}

@@ -59,6 +59,8 @@ export const health: Messages["health"] = {
   },
   allow: "Health-Zugriff erlauben",
   requestFailed: "Health hat nicht geantwortet. Bitte versuche es erneut.",
+  androidStoreName: "Health Connect",
+  androidStoreDescription: "Von dort liest Linen Gesundheitsdaten auf diesem Gerät",
   factsTitle: "So funktioniert es",
   facts: {
     scope: { title: "Zwei Messwerte", description: "Nur Herzfrequenz und Aktivitätsenergie" },

@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "Noch keine Stellungen",
   },
   emptyMessage: "Was du hier hinzufügst, wählst du in einem Eintrag mit einem Tippen aus.",
+  archivedSection: "Archiviert",
   addFirst: "Jetzt hinzufügen",
   color: "Farbe",
   colorNames: {

@@ -52,6 +52,8 @@ export const health = {
   },
   allow: "Allow Health access",
   requestFailed: "Health didn’t answer. Please try again.",
+  androidStoreName: "Health Connect",
+  androidStoreDescription: "Where Linen reads health data on this phone",
   factsTitle: "How it works",
   facts: {
     scope: { title: "Two measurements", description: "Just heart rate and active energy" },

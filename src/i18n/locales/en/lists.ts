@@ -14,6 +14,7 @@ export const lists = {
     pose: "No poses yet",
   },
   emptyMessage: "What you add here is one tap away when you write a record.",
+  archivedSection: "Archived",
   addFirst: "Add the first one",
   color: "Color",
   colorNames: {

@@ -58,6 +58,8 @@ export const health: Messages["health"] = {
   },
   allow: "Permitir acceso a Salud",
   requestFailed: "Salud no respondió. Inténtalo de nuevo.",
+  androidStoreName: "Health Connect",
+  androidStoreDescription: "De ahí lee Linen los datos de salud en este teléfono",
   factsTitle: "Cómo funciona",
   facts: {
     scope: {

@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "Aún no hay posturas",
   },
   emptyMessage: "Lo que añadas aquí estará a un toque cuando escribas un registro.",
+  archivedSection: "Archivados",
   addFirst: "Empezar la lista",
   color: "Color",
   colorNames: {

@@ -59,6 +59,8 @@ export const health: Messages["health"] = {
   },
   allow: "Autoriser l’accès à Santé",
   requestFailed: "Santé n’a pas répondu. Veuillez réessayer.",
+  androidStoreName: "Santé Connect",
+  androidStoreDescription: "C’est là que Linen lit les données de santé de ce téléphone",
   factsTitle: "Comment ça marche",
   facts: {
     scope: {

@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "Pas encore de position",
   },
   emptyMessage: "Ce que vous ajoutez ici sera à portée de doigt quand vous écrirez une entrée.",
+  archivedSection: "Archivés",
   addFirst: "Commencer la liste",
   color: "Couleur",
   colorNames: {

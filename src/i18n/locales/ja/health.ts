@@ -55,6 +55,8 @@ export const health: Messages["health"] = {
   },
   allow: "アクセスを許可",
   requestFailed: "ヘルスケアから応答がありません。もう一度お試しください。",
+  androidStoreName: "ヘルスコネクト",
+  androidStoreDescription: "この端末では、ここから健康データを読み取ります",
   factsTitle: "しくみ",
   facts: {
     scope: { title: "読み込むのは2種類", description: "心拍数とアクティブエネルギーのみ" },

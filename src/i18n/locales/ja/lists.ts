@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "体位は未登録です",
   },
   emptyMessage: "ここに追加しておくと、記録するときにワンタップで選べます。",
+  archivedSection: "アーカイブ済み",
   addFirst: "追加する",
   color: "色",
   colorNames: {

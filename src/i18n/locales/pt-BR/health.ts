@@ -57,6 +57,8 @@ export const health: Messages["health"] = {
   },
   allow: "Permitir acesso ao Saúde",
   requestFailed: "O Saúde não respondeu. Tente de novo.",
+  androidStoreName: "Health Connect",
+  androidStoreDescription: "É de onde o Linen lê os dados de saúde neste celular",
   factsTitle: "Como funciona",
   facts: {
     scope: { title: "Duas medições", description: "Só frequência cardíaca e energia ativa" },

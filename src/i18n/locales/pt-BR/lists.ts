@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "Ainda não há posições",
   },
   emptyMessage: "O que você adicionar aqui fica a um toque na hora de escrever um registro.",
+  archivedSection: "Arquivados",
   addFirst: "Começar a lista",
   color: "Cor",
   colorNames: {

@@ -56,6 +56,8 @@ export const health: Messages["health"] = {
   },
   allow: "Разрешить доступ",
   requestFailed: "«Здоровье» не отвечает. Повторите попытку.",
+  androidStoreName: "Health Connect",
+  androidStoreDescription: "Оттуда Linen получает данные о здоровье на этом телефоне",
   factsTitle: "Как это работает",
   facts: {
     scope: { title: "Два показателя", description: "Только пульс и энергия активности" },

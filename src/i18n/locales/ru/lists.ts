@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "Поз пока нет",
   },
   emptyMessage: "Всё, что вы добавите сюда, можно выбрать в записи одним касанием.",
+  archivedSection: "В архиве",
   addFirst: "Начать список",
   color: "Цвет",
   colorNames: {

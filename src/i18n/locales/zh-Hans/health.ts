@@ -50,6 +50,8 @@ export const health: Messages["health"] = {
   },
   allow: "允许访问“健康”",
   requestFailed: "“健康”没有响应，请重试。",
+  androidStoreName: "Health Connect",
+  androidStoreDescription: "在这部手机上，Linen 从这里读取健康数据",
   factsTitle: "工作方式",
   facts: {
     scope: { title: "两项数据", description: "仅限心率和活动能量" },

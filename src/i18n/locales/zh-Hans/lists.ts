@@ -16,6 +16,7 @@ export const lists: Messages["lists"] = {
     pose: "尚未添加姿势",
   },
   emptyMessage: "在这里添加的内容，写记录时轻点一下即可选用。",
+  archivedSection: "已归档",
   addFirst: "添加第一项",
   color: "颜色",
   colorNames: {
