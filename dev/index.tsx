@@ -1,11 +1,14 @@
 import "@expo/metro-runtime";
 import "../src/styles/unistyles";
 import { registerRootComponent } from "expo";
+import { lazy } from "react";
 import { Platform } from "react-native";
 
-// Required lazily: the phone's native libraries crash a browser at import.
+import { BrowserRoot } from "./browser/BrowserRoot";
+
+// A dynamic import keeps the native libraries, which crash a browser, out of the browser's bundle.
 registerRootComponent(
   Platform.OS === "web"
-    ? (require("./browser/BrowserRoot") as typeof import("./browser/BrowserRoot")).BrowserRoot
-    : (require("./phone/PhoneRoot") as typeof import("./phone/PhoneRoot")).PhoneRoot,
+    ? BrowserRoot
+    : lazy(async () => ({ default: (await import("./phone/PhoneRoot")).PhoneRoot })),
 );
