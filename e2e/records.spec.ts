@@ -123,6 +123,7 @@ test.describe("in a wide window", () => {
 
 test("focus moves through the editor from top to bottom", async ({ page }) => {
   await openPreview(page, "/record/new?data=empty");
+  await getButton(page, "Save").waitFor();
   await getButton(page, "Close").focus();
   const focusedNames = [];
   for (let index = 0; index < 6; index += 1) {

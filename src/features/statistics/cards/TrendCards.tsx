@@ -26,7 +26,8 @@ function createPoints(
           formatDate(start, "weekdayDayMonthShort"),
         ];
       case "year":
-        return [formatDate(start, "monthNarrow"), formatDate(start, "month")];
+        // Twelve Japanese or Chinese labels such as "10月" would overlap, so they keep only the number.
+        return [formatDate(start, "monthNarrow").replace("月", ""), formatDate(start, "month")];
       case "all": {
         const year = String(start.getFullYear());
         const interval = Math.ceil(buckets.length / MAX_YEAR_LABEL_COUNT);

@@ -11,7 +11,7 @@ export const backup: Messages["backup"] = {
     recordsSince: { other: "以降の記録%{count}件" },
   },
   export: {
-    backUp: "パスワード付きバックアップ",
+    backUp: "暗号化バックアップ",
     plainSection: "パスワードなしで書き出し",
     json: "JSONで書き出し",
     csv: "表形式で書き出し",
