@@ -19,6 +19,7 @@ export function createBrowserFileTransfer(): FileTransfer {
       temporaryFiles.set(path, new TextEncoder().encode(text));
     },
     readBytes: async (path) => getTemporaryFile(path),
+    getByteCount: async (path) => getTemporaryFile(path).length,
     async shareFile(path, mimeType) {
       const link = document.createElement("a");
       link.href = URL.createObjectURL(new Blob([getTemporaryFile(path)], { type: mimeType }));

@@ -50,16 +50,21 @@ CREATE TRIGGER record_updates_tags AFTER UPDATE OF start_at, rating ON record BE
   UPDATE record_tag SET start_at = new.start_at, rating = new.rating WHERE record_id = new.id;
 END;
 
+CREATE TABLE diary (id INTEGER PRIMARY KEY CHECK (id = 1), record_count INTEGER NOT NULL) STRICT;
+INSERT INTO diary (id, record_count) VALUES (1, 0);
+
 CREATE TRIGGER tag_insert_counts_item AFTER INSERT ON record_tag BEGIN
   UPDATE list_item SET record_count = record_count + 1 WHERE id = new.item_id;
 END;
 CREATE TRIGGER tag_delete_counts_item AFTER DELETE ON record_tag BEGIN
   UPDATE list_item SET record_count = record_count - 1 WHERE id = old.item_id;
 END;
-CREATE TRIGGER record_insert_counts_place AFTER INSERT ON record BEGIN
+CREATE TRIGGER record_insert_counts AFTER INSERT ON record BEGIN
+  UPDATE diary SET record_count = record_count + 1;
   UPDATE list_item SET record_count = record_count + 1 WHERE id = new.location_id;
 END;
-CREATE TRIGGER record_delete_counts_place AFTER DELETE ON record BEGIN
+CREATE TRIGGER record_delete_counts AFTER DELETE ON record BEGIN
+  UPDATE diary SET record_count = record_count - 1;
   UPDATE list_item SET record_count = record_count - 1 WHERE id = old.location_id;
 END;
 CREATE TRIGGER record_update_counts_place AFTER UPDATE OF location_id ON record BEGIN

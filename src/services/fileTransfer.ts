@@ -11,6 +11,7 @@ export interface FileTransfer {
   /** Writes `text` as UTF-8. */
   writeText(path: string, text: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
+  getByteCount(path: string): Promise<number>;
   /** Opens the share sheet. Resolves `true` when a target was chosen and `false` on cancel. */
   shareFile(path: string, mimeType: string): Promise<boolean>;
   /** Opens the file picker. A file of more than `maxByteCount` bytes is not read. */

@@ -74,7 +74,7 @@ describe("Your data", () => {
 
   test("explains that a file is too large to restore", async () => {
     const { fileTransfer } = await renderApp({ url: "/data" });
-    fileTransfer.readBytes = async () => new Uint8Array(100_000_001);
+    fileTransfer.getByteCount = async () => 100_000_001;
     await pressControl("Export as JSON");
     expect(screen.getByRole("alert")).toHaveTextContent(/100 MB, the most that Linen can restore/);
   });

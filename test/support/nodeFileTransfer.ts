@@ -29,6 +29,7 @@ export function createNodeFileTransfer(rootDirectory: string): NodeFileTransfer 
     createTemporaryPath: async (fileName) => createPath(temporaryDirectory, fileName),
     writeText: async (path, text) => writeFileSync(path, text),
     readBytes: async (path) => readFileSync(path),
+    getByteCount: async (path) => statSync(path).size,
     async shareFile(path) {
       if (fileTransfer.isShareCancelled) return false;
       const targetDirectory = join(rootDirectory, `shared-${fileTransfer.sharedPaths.length}`);

@@ -10,15 +10,19 @@ import { writeRecords } from "./records";
 /** Each batch is one round of native calls, between which the screen can update. */
 const BATCH_SIZE = 500;
 
+type CountRow = { recordCount: number };
+
 /** Counts the records inserted after the instant `insertedAfter`, or all of them for `null`. */
 export async function countRecordsInsertedAfter(
   reader: SqlReader,
   insertedAfter: string | null,
 ): Promise<number> {
-  const row = await reader.getFirst<{ recordCount: number }>(
-    "SELECT count(*) AS recordCount FROM record WHERE inserted_at > ?",
-    [insertedAfter ?? ""],
-  );
+  const row = await (insertedAfter === null
+    ? reader.getFirst<CountRow>("SELECT record_count AS recordCount FROM diary")
+    : reader.getFirst<CountRow>(
+        "SELECT count(*) AS recordCount FROM record WHERE inserted_at > ?",
+        [insertedAfter],
+      ));
   return row?.recordCount ?? 0;
 }
 

@@ -36,6 +36,7 @@ export function createDeviceFileTransfer(): FileTransfer {
     },
     writeText: async (path, text) => new File(path).write(text),
     readBytes: (path) => new File(path).bytes(),
+    getByteCount: async (path) => new File(path).size,
     async shareFile(path, mimeType) {
       let isShared = false;
       try {

@@ -105,7 +105,7 @@ describe("the import size limit", () => {
   test.each([{ format: "json" } as const, BACKUP_REQUEST])(
     "refuses and deletes a larger $format file",
     async (request) => {
-      services.fileTransfer.readBytes = async () => new Uint8Array(100_000_001);
+      services.fileTransfer.getByteCount = async () => 100_000_001;
       await expect(exportDiary({}, request)).rejects.toMatchObject({ reason: "tooLarge" });
       expect(existsSync(services.fileTransfer.temporaryDirectory)).toBe(false);
     },

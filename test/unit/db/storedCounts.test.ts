@@ -4,6 +4,7 @@ import { getCountedCustomFields } from "../../../src/db/repositories/customField
 import { getListItems } from "../../../src/db/repositories/listItems";
 import { deleteRecord, saveRecord } from "../../../src/db/repositories/records";
 import { getStatistics } from "../../../src/db/repositories/statistics";
+import { countRecordsInsertedAfter } from "../../../src/db/repositories/transfer";
 import type { CustomValues } from "../../../src/domain/customField";
 import { getPeriod } from "../../../src/domain/period";
 import type { DiaryRecord } from "../../../src/domain/record";
@@ -51,6 +52,7 @@ test("stored counts equal a recount after any saves, edits and deletions", async
           records.filter((record) => [...record.itemIds, record.locationId].includes(id)).length,
         );
       }
+      expect(await countRecordsInsertedAfter(database, null)).toBe(records.length);
       const [field] = await getCountedCustomFields(database);
       expect(field?.recordCount).toBe(records.filter((record) => record.customValues.mood).length);
       const { noPartnerCount } = await getStatistics(database, getPeriod("year", "2027-01-22", 1));

@@ -67,7 +67,7 @@ export async function createExportFile(
       await fileTransfer.writeText(path, text);
     }
     const mustBeRestorable = request.format !== "csv";
-    if (mustBeRestorable && (await fileTransfer.readBytes(path)).length > MAX_FILE_BYTE_COUNT) {
+    if (mustBeRestorable && (await fileTransfer.getByteCount(path)) > MAX_FILE_BYTE_COUNT) {
       throw new FileError("tooLarge");
     }
   } catch (error) {
