@@ -115,7 +115,7 @@ describe("the import size limit", () => {
     ["json", 100_000_000],
     ["csv", 100_000_001],
   ] as const)("allows a %s file of %d bytes", async (format, byteCount) => {
-    services.fileTransfer.readBytes = async () => new Uint8Array(byteCount);
+    services.fileTransfer.getByteCount = async () => byteCount;
     expect(existsSync(await exportDiary({}, { format }))).toBe(true);
   });
 });
