@@ -12,7 +12,7 @@ export async function injectDatabaseFault(page: Page, fault: DatabaseFault): Pro
     const affectedSql =
       activeFault === "failedWrites"
         ? /^DELETE FROM record_tag/
-        : /^\s*(SELECT|WITH)\b.*\bFROM (record|list_item|custom_field|json_each)/s;
+        : /^\s*(SELECT|WITH)\b.*\bFROM (diary|record|list_item|custom_field|json_each)/s;
     globalThis.Worker = class extends Worker {
       override postMessage(request: WorkerRequest): void {
         if (request.data?.source && affectedSql.test(request.data.source)) {
